@@ -1,0 +1,20 @@
+import type { Cipher } from './device/cipher'
+import type { FileStore } from './device/file-store'
+import type { KeyStore } from './device/key-store'
+import type { KeyValueStore } from './device/key-value-store'
+import type { NetworkMonitor } from './device/network-monitor'
+import type { PushGateway } from './device/push-gateway'
+import type { FirebaseClients } from './firebase/firebase-clients'
+
+/** Everything outside the app's own code. Each entry point builds one and hands it to `App`. */
+export interface AppDependencies {
+	firebase: FirebaseClients
+	cipher: Cipher
+	fileStore: FileStore
+	keyStore: KeyStore
+	keyValueStore: KeyValueStore
+	networkMonitor: NetworkMonitor
+	pushGateway: PushGateway
+	/** The operator's support address. */
+	contactEmail: string
+}

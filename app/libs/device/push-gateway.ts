@@ -1,0 +1,14 @@
+import type { PushPayload } from '@core/notifications/notification'
+
+export type PushListener = (payload: PushPayload) => void
+
+export interface PushGateway {
+	/** Requests the permission if it is undecided. Resolves to null when it is denied. */
+	register(): Promise<string | null>
+	/** Reports each push to the signed-in account until the returned function is called. */
+	onReceive(listener: PushListener): () => void
+	/** Reports each tapped notification, including the one that launched the app. */
+	onOpen(listener: PushListener): () => void
+	/** Removes the notifications that this device shows or has scheduled. */
+	unregister(): Promise<void>
+}
