@@ -1,0 +1,34 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { isConnectionError } from '@core/api/api-error'
+
+import { useErrorMessage } from '@/hooks/useErrorMessage'
+import type { PressHandler } from '@/hooks/usePendingPress'
+
+import { EmptyState } from './EmptyState'
+
+interface ErrorStateProps {
+	/** `null` when the request never started because the device is offline. */
+	error: unknown
+	onRetry: PressHandler
+	className?: string
+}
+
+export function ErrorState({ error, onRetry, className }: ErrorStateProps): ReactElement {
+	const { t } = useTranslation()
+	const getErrorMessage = useErrorMessage()
+	const isUnreachable = error === null || isConnectionError(error)
+	return (
+		<EmptyState
+			icon={isUnreachable ? WifiOff : CircleAlert}
+			tone={isUnreachable ? 'warning' : 'danger'}
+			title={t('loadFailed.title')}
+			message={error === null ? t('offline.noConnection') : getErrorMessage(error)}
+			action={{ label: t('retry'), onPress: onRetry }}
+			className={className}
+		/>
+	)
+}

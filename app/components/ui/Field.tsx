@@ -1,0 +1,83 @@
+import { cva } from 'class-variance-authority'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { cn } from '@core/design/cn'
+
+import { Text } from './Text'
+
+/** The box of every text input and picker. */
+export const getFieldBoxClasses = cva(
+	'min-h-12 flex-row items-center rounded-control border bg-surface-elevated',
+	{
+		variants: {
+			state: {
+				idle: 'border-border',
+				focused: 'border-primary-text',
+				invalid: 'border-danger'
+			}
+		},
+		defaultVariants: { state: 'idle' }
+	}
+)
+
+export interface FieldProps {
+	label: string
+	/** Keeps the label for screen readers only. */
+	isLabelHidden?: boolean
+	/** Adds "Optional" beside the label. */
+	isOptional?: boolean
+	hint?: string
+	/** Replaces the hint. */
+	error?: string | null
+	className?: string
+}
+
+export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+	if (!message) return null
+	return (
+		<Text role='alert' aria-live='polite' variant='caption' tone='danger'>
+			{message}
+		</Text>
+	)
+}
+
+/** The label, hint and error around any control. */
+export function Field({
+	label,
+	isLabelHidden,
+	isOptional,
+	hint,
+	error,
+	counter,
+	className,
+	children
+}: FieldProps & { counter?: ReactNode; children: ReactNode }): ReactElement {
+	const { t } = useTranslation()
+	return (
+		<View className={cn('gap-1.5', className)}>
+			{!isLabelHidden && (
+				<View className='flex-row items-center gap-1.5'>
+					<Text variant='label' className='shrink'>
+						{label}
+					</Text>
+					{isOptional && (
+						<Text variant='caption' tone='muted'>
+							{t('optional')}
+						</Text>
+					)}
+					{counter}
+				</View>
+			)}
+			{children}
+			{isLabelHidden && counter}
+			<FieldError message={error} />
+			{!error && !!hint && (
+				<Text variant='caption' tone='muted'>
+					{hint}
+				</Text>
+			)}
+		</View>
+	)
+}

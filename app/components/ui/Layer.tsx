@@ -1,0 +1,51 @@
+import { vars } from 'nativewind'
+import { type ReactElement, type ReactNode, createContext } from 'react'
+import { View } from 'react-native'
+
+import { getThemeVariables } from '@core/design/theme-variables'
+
+import { useTheme } from '@/hooks/useTheme'
+import { useOverlayStore } from '@/store/overlay.store'
+
+import { ConfirmDialog } from './ConfirmDialog'
+import { Toast } from './Toast'
+
+const THEME_STYLES = {
+	light: vars(getThemeVariables('light')),
+	dark: vars(getThemeVariables('dark'))
+}
+
+export const LayerIdContext = createContext<string | null>(null)
+
+interface LayerProps {
+	/** The overlay's id, or `null` for the app's root. */
+	id: string | null
+	children: ReactNode
+}
+
+/**
+ * The root of one native window: the app or an overlay. It sets the theme variables, and the topmost
+ * layer draws the dialog and the toast, so that neither needs a native modal of its own.
+ */
+export function Layer({ id, children }: LayerProps): ReactElement {
+	const { scheme } = useTheme()
+	const isTopmost = useOverlayStore(
+		({ overlays }) =>
+			!overlays.some(overlay => overlay.parentId === id && overlay.isOpen) &&
+			!overlays.some(overlay => overlay.id === id && !overlay.isOpen)
+	)
+	const dialog = useOverlayStore(state => (isTopmost ? state.dialog : null))
+	const toast = useOverlayStore(state => (isTopmost ? state.toast : null))
+
+	return (
+		<LayerIdContext value={id}>
+			<View className='flex-1' style={THEME_STYLES[scheme]}>
+				<View collapsable={false} aria-hidden={dialog !== null} className='flex-1'>
+					{children}
+				</View>
+				{dialog && <ConfirmDialog options={dialog} />}
+				{toast && <Toast content={toast} />}
+			</View>
+		</LayerIdContext>
+	)
+}

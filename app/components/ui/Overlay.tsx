@@ -1,0 +1,115 @@
+import {
+	type ReactElement,
+	type ReactNode,
+	useContext,
+	useEffect,
+	useEffectEvent,
+	useId,
+	useState
+} from 'react'
+import { Keyboard, Modal, Platform } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated'
+
+import { useOverlayStore } from '@/store/overlay.store'
+
+import { Layer, LayerIdContext } from './Layer'
+
+const ENTER_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) }
+const EXIT_TIMING = { duration: 160 }
+// Only iOS dismisses asynchronously. It calls `onDismiss`, unless the modal was never presented.
+const DISMISS_TIMEOUT_MS = Platform.OS === 'ios' ? 200 : 0
+
+export interface OverlayProps {
+	isOpen: boolean
+	/** Called for Android Back. */
+	onClose: () => void
+	/** Called once the native modal is gone, when it is safe to open a system picker. */
+	onClosed?: () => void
+	/** `progress` runs from 0 (hidden) to 1 (shown), at once under reduced motion. */
+	children: (progress: SharedValue<number>) => ReactNode
+}
+
+/**
+ * The app's only native modal. iOS presents one modal per parent, so an overlay waits until its earlier
+ * siblings are dismissed. To show one above another, render it inside the other.
+ */
+export function Overlay({ isOpen, children, ...callbacks }: OverlayProps): ReactElement | null {
+	// The last open content stays during the exit, when the caller has often cleared its data.
+	const [content, setContent] = useState<Pick<OverlayProps, 'children'> | null>(null)
+	if (isOpen && content?.children !== children) setContent({ children })
+
+	if (!content) return null
+	return (
+		<OverlayModal
+			isOpen={isOpen}
+			onDismissed={() => setContent(null)}
+			{...callbacks}
+			{...content}
+		/>
+	)
+}
+
+function OverlayModal({
+	isOpen,
+	onClose,
+	onClosed,
+	onDismissed,
+	children
+}: OverlayProps & { onDismissed: () => void }): ReactElement {
+	const id = useId()
+	const parentId = useContext(LayerIdContext)
+	const { overlays, dialog, upsertOverlay, removeOverlay, closeDialog } = useOverlayStore(
+		state => state
+	)
+	const isFirstSibling = overlays.find(overlay => overlay.parentId === parentId)?.id === id
+	const progress = useSharedValue(0)
+	const [hasExited, setHasExited] = useState(false)
+	if (isOpen && hasExited) setHasExited(false)
+
+	const notifyDismissed = useEffectEvent(onDismissed)
+	const notifyClosed = useEffectEvent(() => onClosed?.())
+
+	useEffect(() => {
+		upsertOverlay({ id, parentId, isOpen })
+	}, [upsertOverlay, id, parentId, isOpen])
+
+	useEffect(() => {
+		Keyboard.dismiss()
+		return () => {
+			removeOverlay(id)
+			notifyClosed()
+		}
+	}, [removeOverlay, id])
+
+	useEffect(() => {
+		if (isOpen) {
+			if (isFirstSibling) progress.set(withTiming(1, ENTER_TIMING))
+			return
+		}
+		progress.set(withTiming(0, EXIT_TIMING))
+		const timer = setTimeout(() => setHasExited(true), EXIT_TIMING.duration)
+		return () => clearTimeout(timer)
+	}, [isOpen, isFirstSibling, progress])
+
+	useEffect(() => {
+		if (!hasExited) return
+		const timer = setTimeout(() => notifyDismissed(), DISMISS_TIMEOUT_MS)
+		return () => clearTimeout(timer)
+	}, [hasExited])
+
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			visible={isFirstSibling && !hasExited}
+			onRequestClose={() => (dialog ? closeDialog(false) : onClose())}
+			onDismiss={onDismissed}
+		>
+			<GestureHandlerRootView>
+				<Layer id={id}>{children(progress)}</Layer>
+			</GestureHandlerRootView>
+		</Modal>
+	)
+}

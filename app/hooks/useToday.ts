@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react'
+
+import { toCalendarDate } from '@core/i18n/format'
+
+const POLL_INTERVAL_MS = 60_000
+
+function subscribeToClock(onTick: () => void): () => void {
+	const timer = setInterval(onTick, POLL_INTERVAL_MS)
+	return () => clearInterval(timer)
+}
+
+/** Today as `YYYY-MM-DD` in `timeZone` (the device's by default). It follows midnight within a minute. */
+export function useToday(timeZone?: string): string {
+	return useSyncExternalStore(subscribeToClock, () => toCalendarDate(Date.now(), timeZone))
+}

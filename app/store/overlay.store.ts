@@ -1,0 +1,75 @@
+import { createContext, useContext } from 'react'
+import { type StoreApi, createStore } from 'zustand'
+
+export interface ConfirmOptions {
+	title: string
+	message?: string
+	/** Name the action: "Delete", "Leave group". The default is "Confirm". */
+	confirmLabel?: string
+	/** `null` leaves the cancel button out, for a dialog that only informs. */
+	cancelLabel?: string | null
+	isDestructive?: boolean
+}
+
+export interface ToastContent {
+	tone: 'success' | 'info' | 'danger'
+	title: string
+	detail?: string
+	onPress?: () => void
+}
+
+interface OverlayEntry {
+	id: string
+	/** The overlay that this one is rendered inside, or `null` for the app's root. */
+	parentId: string | null
+	/** `false` while it animates out. */
+	isOpen: boolean
+}
+
+interface OverlayState {
+	/** In the order of opening. */
+	overlays: OverlayEntry[]
+	dialog: (ConfirmOptions & { resolve: (isConfirmed: boolean) => void }) | null
+	toast: ToastContent | null
+	upsertOverlay: (entry: OverlayEntry) => void
+	removeOverlay: (id: string) => void
+	openDialog: (options: ConfirmOptions) => Promise<boolean>
+	closeDialog: (isConfirmed: boolean) => void
+	setToast: (toast: ToastContent | null) => void
+}
+
+export function createOverlayStore(): StoreApi<OverlayState> {
+	return createStore<OverlayState>((set, get) => ({
+		overlays: [],
+		dialog: null,
+		toast: null,
+		upsertOverlay: entry =>
+			set(({ overlays }) => ({
+				overlays: overlays.some(({ id }) => id === entry.id)
+					? overlays.map(overlay => (overlay.id === entry.id ? entry : overlay))
+					: [...overlays, entry]
+			})),
+		removeOverlay: id =>
+			set(({ overlays }) => ({ overlays: overlays.filter(overlay => overlay.id !== id) })),
+		openDialog: options =>
+			new Promise(resolve => {
+				get().dialog?.resolve(false)
+				set({ dialog: { ...options, resolve } })
+			}),
+		closeDialog: isConfirmed => {
+			get().dialog?.resolve(isConfirmed)
+			set({ dialog: null })
+		},
+		setToast: toast => set({ toast })
+	}))
+}
+
+export const OverlayStoreContext = createContext<StoreApi<OverlayState> | null>(null)
+
+export function useOverlayStore<Selection>(
+	selector: (state: OverlayState) => Selection
+): Selection {
+	const store = useContext(OverlayStoreContext)
+	if (!store) throw new Error('useOverlayStore requires a UiProvider ancestor')
+	return useStore(store, selector)
+}

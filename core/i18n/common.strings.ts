@@ -1,0 +1,172 @@
+import { defineStrings } from './define-strings'
+
+export const commonStrings = defineStrings({
+	en: {
+		appName: 'Wardroom',
+		add: 'Add',
+		all: 'All',
+		back: 'Back',
+		cancel: 'Cancel',
+		clear: 'Clear',
+		close: 'Close',
+		confirm: 'Confirm',
+		continue: 'Continue',
+		copied: 'Copied',
+		copy: 'Copy',
+		delete: 'Delete',
+		done: 'Done',
+		edit: 'Edit',
+		loading: 'Loading',
+		moreOptions: 'More options',
+		next: 'Next',
+		openSettings: 'Open settings',
+		optional: 'Optional',
+		refresh: 'Refresh',
+		remove: 'Remove',
+		retry: 'Try again',
+		save: 'Save',
+		saved: 'Saved',
+		search: 'Search',
+		select: 'Select',
+		send: 'Send',
+		submit: 'Submit',
+		clearItem: 'Clear {{label}}',
+		removeItem: 'Remove {{label}}',
+		unreadCount: '{{total}} unread',
+		offline: {
+			title: 'Offline',
+			savedAt: 'Showing content saved at {{time}}',
+			savedOn: 'Showing content saved on {{date}}',
+			noConnection: 'Check your connection'
+		},
+		discard: {
+			title: 'Discard your changes?',
+			message: 'What you entered will be lost.',
+			confirm: 'Discard',
+			cancel: 'Keep editing'
+		},
+		loadFailed: { title: 'This could not be loaded' },
+		notFound: { title: 'This is no longer available', message: 'It may have been removed.' },
+		crash: {
+			title: 'Something went wrong',
+			message: 'Wardroom could not show this screen. Please try again.'
+		},
+		picker: {
+			noMatches: 'Nothing matches. Try another word.',
+			searchOrType: 'Search, or type your own',
+			useCustom: 'Use “{{text}}”',
+			previousMonth: 'Previous month',
+			nextMonth: 'Next month',
+			previousYear: 'Previous year',
+			nextYear: 'Next year',
+			previousDecade: 'Ten years earlier',
+			nextDecade: 'Ten years later'
+		},
+		time: {
+			today: 'Today',
+			yesterday: 'Yesterday',
+			justNow: 'just now',
+			minutes: '{{amount}} min',
+			hours: '{{amount}} h',
+			days: '{{amount}} d'
+		},
+		validation: {
+			required: 'This is required.',
+			invalid: 'Check this value.',
+			email: 'Enter a valid e-mail address.',
+			url: 'Enter a valid web address.',
+			maxLength: 'Use at most {{limit, number}} characters.',
+			minLength: 'Use at least {{limit, number}} characters.',
+			maxItems: 'Choose at most {{limit}}.',
+			minItems: 'Choose at least {{limit}}.',
+			maxValue: 'Enter {{limit}} or less.',
+			minValue: 'Enter {{limit}} or more.',
+			belowValue: 'Enter less than {{limit}}.',
+			aboveValue: 'Enter more than {{limit}}.'
+		}
+	},
+	ko: {
+		appName: '워드룸',
+		add: '추가',
+		all: '전체',
+		back: '뒤로',
+		cancel: '취소',
+		clear: '지우기',
+		close: '닫기',
+		confirm: '확인',
+		continue: '계속',
+		copied: '복사했습니다',
+		copy: '복사',
+		delete: '삭제',
+		done: '완료',
+		edit: '수정',
+		loading: '불러오는 중',
+		moreOptions: '옵션 더보기',
+		next: '다음',
+		openSettings: '설정 열기',
+		optional: '선택 사항',
+		refresh: '새로고침',
+		remove: '제거',
+		retry: '다시 시도',
+		save: '저장',
+		saved: '저장했습니다',
+		search: '검색',
+		select: '선택',
+		send: '보내기',
+		submit: '제출',
+		clearItem: '{{label}} 지우기',
+		removeItem: '{{label}} 제거',
+		unreadCount: '읽지 않음 {{total}}개',
+		offline: {
+			title: '오프라인',
+			savedAt: '{{time}}에 저장된 내용입니다',
+			savedOn: '{{date}}에 저장된 내용입니다',
+			noConnection: '연결 상태를 확인해 주세요'
+		},
+		discard: {
+			title: '작성을 그만둘까요?',
+			message: '입력한 내용은 저장되지 않습니다.',
+			confirm: '그만두기',
+			cancel: '계속 작성'
+		},
+		loadFailed: { title: '불러오지 못했습니다' },
+		notFound: { title: '더 이상 볼 수 없습니다', message: '삭제되었을 수 있습니다.' },
+		crash: {
+			title: '문제가 발생했습니다',
+			message: '화면을 표시하지 못했습니다. 다시 시도해 주세요.'
+		},
+		picker: {
+			noMatches: '일치하는 항목이 없습니다. 다른 단어로 검색해 보세요.',
+			searchOrType: '검색 또는 직접 입력',
+			useCustom: '“{{text}}” 직접 입력',
+			previousMonth: '이전 달',
+			nextMonth: '다음 달',
+			previousYear: '이전 해',
+			nextYear: '다음 해',
+			previousDecade: '10년 전',
+			nextDecade: '10년 후'
+		},
+		time: {
+			today: '오늘',
+			yesterday: '어제',
+			justNow: '방금',
+			minutes: '{{amount}}분 전',
+			hours: '{{amount}}시간 전',
+			days: '{{amount}}일 전'
+		},
+		validation: {
+			required: '필수 항목입니다.',
+			invalid: '입력한 값을 확인해 주세요.',
+			email: '올바른 이메일 주소를 입력해 주세요.',
+			url: '올바른 웹 주소를 입력해 주세요.',
+			maxLength: '{{limit, number}}자 이하로 입력해 주세요.',
+			minLength: '{{limit, number}}자 이상 입력해 주세요.',
+			maxItems: '최대 {{limit}}개까지 선택할 수 있습니다.',
+			minItems: '{{limit}}개 이상 선택해 주세요.',
+			maxValue: '{{limit}} 이하로 입력해 주세요.',
+			minValue: '{{limit}} 이상으로 입력해 주세요.',
+			belowValue: '{{limit}}보다 작은 값을 입력해 주세요.',
+			aboveValue: '{{limit}}보다 큰 값을 입력해 주세요.'
+		}
+	}
+})
