@@ -1,0 +1,28 @@
+import { z } from 'zod'
+
+import { LANGUAGES } from '../i18n/define-strings'
+import { LIMITS } from '../limits'
+import { emailSchema } from '../text/text.schema'
+
+/** Keeps only the digits, so `482 913` and full-width digits are accepted as pasted. */
+export function normalizeSignInCode(text: string): string {
+	return text.normalize('NFKC').replace(/\D/g, '')
+}
+
+export const requestCodeSchema = z.object({
+	email: emailSchema,
+	language: z.enum(LANGUAGES).default('ko')
+})
+
+export const verifyCodeSchema = z.object({
+	email: emailSchema,
+	code: z.string().overwrite(normalizeSignInCode).length(LIMITS.signInCodeLength)
+})
+
+export type RequestCodeInput = z.output<typeof requestCodeSchema>
+export type VerifyCodeInput = z.output<typeof verifyCodeSchema>
+
+export interface VerifyCodeOutput {
+	/** A custom token for `signInWithCustomToken`. */
+	token: string
+}

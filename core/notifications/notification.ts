@@ -1,0 +1,32 @@
+import { z } from 'zod'
+
+/** The comment on each kind names the record that `targetId` identifies. */
+export const NOTIFICATION_KINDS = [
+	'message', // conversation
+	'credentialDecision' // credential
+] as const
+
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number]
+
+/** A push carries no text and no name: the device words it from `kind`. */
+export const pushPayloadSchema = z.object({
+	kind: z.enum(NOTIFICATION_KINDS),
+	targetId: z.string(),
+	/** The time of the event, not of the delivery, so that a repeated send changes nothing. */
+	createdAt: z.number()
+})
+
+export type PushPayload = z.output<typeof pushPayloadSchema>
+
+/** `users/{uid}/notifications/{id}`. */
+export interface AppNotification extends PushPayload {
+	id: string
+}
+
+/** Pushes of one kind for one target share an id, so the newest replaces the others. */
+export function getNotificationId({
+	kind,
+	targetId
+}: Pick<PushPayload, 'kind' | 'targetId'>): string {
+	return `${kind}_${targetId}`
+}

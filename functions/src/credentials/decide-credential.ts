@@ -1,0 +1,146 @@
+import type { Transaction } from 'firebase-admin/firestore'
+
+import type { User } from '@core/account/user'
+import { ApiError } from '@core/api/api-error'
+import type { ApiInput } from '@core/api/operations'
+import type { Credential, CredentialDecision } from '@core/credentials/credential'
+import type { Profile } from '@core/directory/profile'
+
+import { setVerifiedClaim } from '../account/auth-user'
+import { buildProfile } from '../directory/build-profile'
+import { deleteUploads, releaseUploads } from '../media/upload-removal'
+import { appendAuditEntry } from '../moderation/audit-log'
+import { sendPush } from '../notifications/send-push'
+import { type LocalizedMail, sendUserMail } from '../notifications/send-user-mail'
+import type { RequestContext } from '../platform/context'
+import { findRecord, getRecord } from '../platform/documents'
+import { getCredentialImagePaths } from './credential-images'
+import { APPROVAL_MAIL, composeRejectionMail } from './decision-mail'
+
+interface DecisionRequest {
+	credentialId: string
+	decision: CredentialDecision
+	rejectReason: string | null
+	mail: LocalizedMail
+}
+
+function getUserChanges(
+	user: User,
+	credential: Credential,
+	decision: CredentialDecision
+): Partial<User> {
+	const { name, role, specialty, school } = credential
+	if (decision === 'approved') return { name, role, specialty, school, verification: 'verified' }
+	// A member whose new credential is rejected stays verified under the previous one.
+	return user.verification === 'verified' ? {} : { verification: 'rejected' }
+}
+
+async function publishProfile(
+	{ firestore }: RequestContext,
+	transaction: Transaction,
+	user: User,
+	affiliation: string
+): Promise<void> {
+	const reference = firestore.doc(`profiles/${user.id}`)
+	const previousProfile = await findRecord<Profile>(reference, transaction)
+	transaction.set(
+		reference,
+		buildProfile(user, { biography: '', photoPath: null, ...previousProfile, affiliation })
+	)
+}
+
+/** Resolves to null when the caller has already made the same decision, as after a lost response. */
+async function commitDecision(
+	context: RequestContext,
+	transaction: Transaction,
+	{ credentialId, decision, rejectReason }: DecisionRequest
+): Promise<{ user: User; imagePaths: string[] } | null> {
+	const { caller, firestore } = context
+	const credentialReference = firestore.doc(`credentials/${credentialId}`)
+	const credential = await getRecord<Credential>(credentialReference, transaction)
+	if (credential.decision === decision && credential.reviewedBy === caller.id) return null
+	if (credential.decision !== null) {
+		throw new ApiError(
+			'credential-already-decided',
+			`credentialId=${credentialId} has decision=${credential.decision}`
+		)
+	}
+
+	const userReference = firestore.doc(`users/${credential.userId}`)
+	const user = await getRecord<User>(userReference, transaction)
+	const userChanges = getUserChanges(user, credential, decision)
+	if (decision === 'approved') {
+		// The claim grants nothing without the record, so setting it first is safe if the commit fails.
+		await setVerifiedClaim(context, user.id, true)
+		await publishProfile(
+			context,
+			transaction,
+			{ ...user, ...userChanges },
+			credential.affiliation
+		)
+	}
+
+	const imagePaths = getCredentialImagePaths(credential)
+	releaseUploads(context, transaction, imagePaths)
+	transaction.update(userReference, {
+		...userChanges,
+		rejectReason,
+		'latestCredential.decision': decision
+	})
+	transaction.update(credentialReference, {
+		decision,
+		rejectReason,
+		reviewedBy: caller.id,
+		reviewedAt: context.getTime(),
+		imagePath: null,
+		certificateImagePath: null
+	})
+	appendAuditEntry(context, transaction, {
+		action: decision === 'approved' ? 'approveCredential' : 'rejectCredential',
+		target: credentialReference,
+		reason: rejectReason,
+		subjectUserId: user.id
+	})
+	return { user, imagePaths }
+}
+
+async function decideCredential(context: RequestContext, request: DecisionRequest): Promise<void> {
+	const result = await context.firestore.runTransaction(transaction =>
+		commitDecision(context, transaction, request)
+	)
+	if (!result) return
+
+	await Promise.all([
+		deleteUploads(context, result.imagePaths),
+		sendUserMail(context, result.user, request.mail),
+		sendPush(context, [result.user.id], {
+			kind: 'credentialDecision',
+			targetId: request.credentialId,
+			createdAt: context.getTime()
+		})
+	])
+}
+
+export function approveCredential(
+	context: RequestContext,
+	{ credentialId }: ApiInput<'approveCredential'>
+): Promise<void> {
+	return decideCredential(context, {
+		credentialId,
+		decision: 'approved',
+		rejectReason: null,
+		mail: APPROVAL_MAIL
+	})
+}
+
+export function rejectCredential(
+	context: RequestContext,
+	{ credentialId, reason }: ApiInput<'rejectCredential'>
+): Promise<void> {
+	return decideCredential(context, {
+		credentialId,
+		decision: 'rejected',
+		rejectReason: reason,
+		mail: composeRejectionMail(reason)
+	})
+}

@@ -1,0 +1,5 @@
+import type { messagingContract } from '@core/messaging/messaging.contract'
+
+import type { DomainHandlers } from '../platform/domain-request'
+
+export const messagingHandlers: DomainHandlers<typeof messagingContract> = {}

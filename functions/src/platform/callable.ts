@@ -1,0 +1,58 @@
+import {
+	type CallableFunction,
+	type CallableRequest,
+	type FunctionsErrorCode,
+	HttpsError,
+	onCall
+} from 'firebase-functions/https'
+import * as logger from 'firebase-functions/logger'
+
+import { ApiError } from '@core/api/api-error'
+import type { DomainContract } from '@core/api/contract'
+import type { ApiErrorCode } from '@core/api/error-codes'
+import { FUNCTIONS_REGION } from '@core/api/region'
+
+import type { ServerContext } from './context'
+import { type Domain, handleDomainRequest } from './domain-request'
+
+export type Callable = CallableFunction<unknown, Promise<unknown>>
+
+/** The status serves logs and monitoring. Clients read the `ApiErrorCode` in the details. */
+const STATUSES: Partial<Record<ApiErrorCode, FunctionsErrorCode>> = {
+	internal: 'internal',
+	unavailable: 'unavailable',
+	unauthenticated: 'unauthenticated',
+	'permission-denied': 'permission-denied',
+	'invalid-input': 'invalid-argument',
+	'not-found': 'not-found',
+	'rate-limited': 'resource-exhausted'
+}
+
+function toHttpsError({ code, message, parameters }: ApiError): HttpsError {
+	return new HttpsError(STATUSES[code] ?? 'failed-precondition', message, { code, parameters })
+}
+
+export function createCallable(
+	handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>
+): Callable {
+	return onCall({ region: FUNCTIONS_REGION }, async request => {
+		try {
+			return await handleRequest(request)
+		} catch (error) {
+			if (error instanceof ApiError) throw toHttpsError(error)
+			logger.error('Unhandled error in a callable', error)
+			throw toHttpsError(
+				new ApiError('internal', 'The request failed; the server log has the cause')
+			)
+		}
+	})
+}
+
+export function createDomainCallable<Contract extends DomainContract>(
+	getContext: () => ServerContext,
+	domain: Domain<Contract>
+): Callable {
+	return createCallable(({ data, auth }) =>
+		handleDomainRequest(getContext(), domain, { data, token: auth?.token })
+	)
+}

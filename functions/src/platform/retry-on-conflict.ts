@@ -1,0 +1,48 @@
+import { GrpcStatus } from 'firebase-admin/firestore'
+
+import { ApiError } from '@core/api/api-error'
+import { waitForDelay } from '@core/async/timers'
+
+const MAX_ATTEMPT_COUNT = 30
+const JITTER_STEP_MS = 20
+
+const CONFLICT_STATUSES: unknown[] = [
+	GrpcStatus.ABORTED,
+	GrpcStatus.ALREADY_EXISTS,
+	GrpcStatus.FAILED_PRECONDITION,
+	GrpcStatus.NOT_FOUND
+]
+
+function isWriteConflict(error: unknown): error is Error {
+	return (
+		typeof error === 'object' &&
+		error !== null &&
+		'code' in error &&
+		CONFLICT_STATUSES.includes(error.code)
+	)
+}
+
+/**
+ * Optimistic concurrency for contended documents, where transactions wait on each other's locks.
+ * `attemptWrite` reads, then commits with `create` or a `lastUpdateTime` precondition, and runs
+ * again when another writer committed first.
+ */
+export async function retryOnConflict<Result>(
+	attemptWrite: () => Promise<Result>
+): Promise<Result> {
+	for (let attemptCount = 1; ; attemptCount++) {
+		try {
+			return await attemptWrite()
+		} catch (error) {
+			if (!isWriteConflict(error)) throw error
+			if (attemptCount === MAX_ATTEMPT_COUNT) {
+				console.error(`Write conflict after attemptCount=${attemptCount}`, error)
+				throw new ApiError(
+					'unavailable',
+					`Write conflict after attemptCount=${attemptCount}`
+				)
+			}
+			await waitForDelay(Math.random() * JITTER_STEP_MS * attemptCount)
+		}
+	}
+}
