@@ -1,0 +1,26 @@
+import { collection, deleteDoc, doc, orderBy, query, setDoc } from 'firebase/firestore'
+
+import { type UserBlock, getUserBlockPath } from '@core/directory/user-block'
+
+import { commitWrite } from '../firestore/documents'
+import { observeRecords } from '../firestore/listeners'
+import { type LiveValue, createLiveValue } from '../firestore/live-value'
+import type { SessionScope } from '../session/session'
+
+export function watchBlocks(scope: SessionScope): LiveValue<UserBlock[]> {
+	const blocks = collection(scope.firestore, 'users', scope.userId, 'userBlocks')
+	return createLiveValue(scope, 'blocks', observer =>
+		observeRecords(query(blocks, orderBy('createdAt', 'desc')), observer)
+	)
+}
+
+export function setUserBlocked(
+	{ connection, firestore, userId }: SessionScope,
+	blockedUserId: string,
+	isBlocked: boolean
+): Promise<void> {
+	const reference = doc(firestore, getUserBlockPath(userId, blockedUserId))
+	return commitWrite(connection, () =>
+		isBlocked ? setDoc(reference, { createdAt: Date.now() }) : deleteDoc(reference)
+	)
+}

@@ -1,0 +1,71 @@
+import { type StoreApi, createStore } from 'zustand/vanilla'
+
+import { type ApiError, toApiError } from '@core/api/api-error'
+import { getBackoffDelayMs } from '@core/async/timers'
+
+import type { EncryptedStorage } from '../storage/encrypted-storage'
+import type { ValueObserver } from './listeners'
+
+export interface LiveValueState<Value> {
+	/** Undefined until the disk cache or the server supplies it. */
+	value: Value | undefined
+	/** The listener's latest failure, until it recovers. */
+	error: ApiError | null
+}
+
+export type LiveValue<Value> = StoreApi<LiveValueState<Value>>
+
+type Subscribe<Value> = (observer: ValueObserver<Value>) => () => void
+
+/** Firestore ends a listener at its first error. This subscribes again, with backoff, until `signal` aborts. */
+export function maintainListener<Value>(
+	signal: AbortSignal,
+	subscribe: Subscribe<Value>,
+	observer: ValueObserver<Value>
+): void {
+	let failureCount = 0
+	let retryTimer: ReturnType<typeof setTimeout> | undefined
+	let unsubscribe: () => void
+
+	function startListener(): void {
+		unsubscribe = subscribe({
+			...observer,
+			onValue(value) {
+				failureCount = 0
+				observer.onValue(value)
+			},
+			onError(error) {
+				retryTimer = setTimeout(startListener, getBackoffDelayMs(++failureCount))
+				observer.onError(error)
+			}
+		})
+	}
+
+	if (signal.aborted) return
+	startListener()
+	signal.addEventListener('abort', () => {
+		clearTimeout(retryTimer)
+		unsubscribe()
+	})
+}
+
+/** Follows a listener, and keeps its latest value on disk for the next start. */
+export function createLiveValue<Value>(
+	{ storage, signal }: { storage: EncryptedStorage; signal: AbortSignal },
+	storageKey: string,
+	subscribe: Subscribe<Value>
+): LiveValue<Value> {
+	const store = createStore<LiveValueState<Value>>(() => ({ value: undefined, error: null }))
+
+	void storage.readValue<{ value: Value }>(storageKey).then(cached => {
+		if (cached && store.getState().value === undefined) store.setState(cached)
+	})
+	maintainListener(signal, subscribe, {
+		onValue(value) {
+			store.setState({ value, error: null })
+			void storage.writeValue(storageKey, { value })
+		},
+		onError: error => store.setState({ error: toApiError(error) })
+	})
+	return store
+}
