@@ -1,0 +1,50 @@
+import { mkdir, rm } from 'node:fs/promises'
+
+import type { InboxMessage } from '../mail/inbox-message'
+import { startMailServer } from '../mail/mail-server'
+import { startMediaServer } from '../media/media-server'
+import { getBindHost } from '../network-host'
+import { type PortName, getPorts } from '../ports'
+import { requireEmulatorTools, requireFreePorts } from '../runner/prerequisites'
+import type { ServiceGroup } from '../runner/service-group'
+import { getMediaDirectory, getRuntimeDirectory } from '../runtime-directory'
+import { startEmulators } from './emulators'
+import { buildDevFunctions } from './functions-bundle'
+
+const BACKEND_PORT_NAMES: PortName[] = [
+	'firestore',
+	'auth',
+	'functions',
+	'smtp',
+	'inbox',
+	'media',
+	'hub',
+	'logging',
+	'firestoreWebsocket',
+	'eventarc',
+	'tasks'
+]
+
+/** Starts empty emulators and the mail and media fakes. They run until `services` stops. */
+export async function startBackend(
+	services: ServiceGroup,
+	{ onMessage }: { onMessage?: (message: InboxMessage) => void } = {}
+): Promise<void> {
+	await requireFreePorts(BACKEND_PORT_NAMES)
+	await requireEmulatorTools()
+	console.log('Starting the Firebase emulators...')
+
+	await rm(getRuntimeDirectory(), { recursive: true, force: true })
+	await mkdir(getMediaDirectory(), { recursive: true })
+	await buildDevFunctions()
+
+	const host = getBindHost()
+	const ports = getPorts()
+	services.add(
+		await startMailServer({ host, smtpPort: ports.smtp, inboxPort: ports.inbox, onMessage })
+	)
+	services.add(
+		await startMediaServer({ host, port: ports.media, directory: getMediaDirectory() })
+	)
+	await startEmulators(services, host)
+}
