@@ -1,10 +1,11 @@
-import { createContext, useContext } from 'react'
+import { createContext } from 'react'
 import { type StoreApi, createStore, useStore } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 
 import type { ColorScheme } from '@core/design/colors'
 import type { Language } from '@core/i18n/define-strings'
 
+import { useRequiredContext } from '@/hooks/useRequiredContext'
 import type { KeyValueStore } from '@/libs/device/key-value-store'
 
 export type ThemePreference = ColorScheme | 'system'
@@ -41,7 +42,5 @@ export const AppearanceStoreContext = createContext<AppearanceStore | null>(null
 export function useAppearanceStore<Selection>(
 	selector: (state: AppearanceState) => Selection
 ): Selection {
-	const store = useContext(AppearanceStoreContext)
-	if (!store) throw new Error('useAppearanceStore requires a UiProvider ancestor')
-	return useStore(store, selector)
+	return useStore(useRequiredContext(AppearanceStoreContext, 'UiProvider'), selector)
 }

@@ -1,5 +1,7 @@
-import { createContext, useContext } from 'react'
-import { type StoreApi, createStore } from 'zustand'
+import { createContext } from 'react'
+import { type StoreApi, createStore, useStore } from 'zustand'
+
+import { useRequiredContext } from '@/hooks/useRequiredContext'
 
 export interface ConfirmOptions {
 	title: string
@@ -69,7 +71,5 @@ export const OverlayStoreContext = createContext<StoreApi<OverlayState> | null>(
 export function useOverlayStore<Selection>(
 	selector: (state: OverlayState) => Selection
 ): Selection {
-	const store = useContext(OverlayStoreContext)
-	if (!store) throw new Error('useOverlayStore requires a UiProvider ancestor')
-	return useStore(store, selector)
+	return useStore(useRequiredContext(OverlayStoreContext, 'UiProvider'), selector)
 }

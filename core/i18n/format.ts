@@ -1,9 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations'
 import { commonStrings } from './common.strings'
 import type { Language } from './define-strings'
 
-const MINUTE_MS = 60_000
-const HOUR_MS = 60 * MINUTE_MS
-const DAY_MS = 24 * HOUR_MS
 const DAYS_PER_WEEK = 7
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', ko: 'ko-KR' }

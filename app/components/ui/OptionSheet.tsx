@@ -3,6 +3,9 @@ import Plus from 'lucide-react-native/icons/plus'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { containsPhrase } from '@core/text/search'
+import { normalizeLine } from '@core/text/text'
+
 import { ListRow } from './ListRow'
 import { SearchField } from './SearchField'
 import { Sheet, type SheetProps } from './Sheet'
@@ -28,8 +31,7 @@ export interface OptionSheetProps<Value extends string> extends Pick<
 }
 
 function matchesSearch({ label, description = '' }: Option, searchText: string): boolean {
-	const optionText = `${label} ${description} ${getChoseong(label)}`
-	return optionText.toLowerCase().includes(searchText.toLowerCase())
+	return [label, description, getChoseong(label)].some(text => containsPhrase(text, searchText))
 }
 
 /** A single choice, which closes the sheet. A long list can be searched, by Hangul initial consonants too. */
@@ -42,7 +44,7 @@ export function OptionSheet<Value extends string>({
 }: OptionSheetProps<Value>): ReactElement {
 	const { t } = useTranslation()
 	const [inputText, setInputText] = useState('')
-	const searchText = inputText.normalize('NFC').trim()
+	const searchText = normalizeLine(inputText)
 	const isSearchable = allowsCustomValue || options.length > MAX_OPTIONS_WITHOUT_SEARCH
 	const matchingOptions = searchText
 		? options.filter(option => matchesSearch(option, searchText))
