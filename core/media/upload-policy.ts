@@ -1,5 +1,6 @@
 import { hasModeratorRights, isMember } from '../account/access'
 import type { User } from '../account/user'
+import { ApiError } from '../api/api-error'
 import { LIMITS } from '../limits'
 
 export const UPLOAD_PURPOSES = ['credential', 'message', 'post', 'avatar', 'ad'] as const
@@ -33,4 +34,14 @@ export function getUploadConstraints(purpose: UploadPurpose): UploadConstraints 
 				maxByteLength: LIMITS.imageByteLength + ENCRYPTION_OVERHEAD_BYTE_LENGTH
 			}
 		: { contentType: 'image/jpeg', maxByteLength: LIMITS.imageByteLength }
+}
+
+export function createImageTooLargeError(byteLength: number, maxByteLength: number): ApiError {
+	return new ApiError(
+		'image-too-large',
+		`byteLength is ${byteLength}; the maximum is ${maxByteLength}`,
+		{
+			maxMegabytes: Math.round(maxByteLength / 2 ** 20)
+		}
+	)
 }

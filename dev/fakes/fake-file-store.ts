@@ -15,7 +15,6 @@ export function createFakeFileStore(keyValueStore: KeyValueStore): FileStore {
 
 	return {
 		readFile,
-		hasFile: async fileName => (await keyValueStore.getItem(KEY_PREFIX + fileName)) !== null,
 		writeFile: (fileName, bytes) =>
 			keyValueStore.setItem(KEY_PREFIX + fileName, fromByteArray(bytes)),
 		deleteFile: fileName => keyValueStore.removeItem(KEY_PREFIX + fileName),
