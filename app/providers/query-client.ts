@@ -21,6 +21,8 @@ declare module '@tanstack/react-query' {
 	}
 }
 
+export const MUTATION_DEFAULTS = { networkMode: 'always', gcTime: 0 } as const
+
 const KEY_PREFIX = 'query'
 const PERSISTED_QUERY_LIFETIME_MS = 14 * DAY_MS
 
@@ -82,7 +84,7 @@ export function createQueryClient({ connection, signal, storage }: Session): Que
 					isConnectionError(error) &&
 					!isOffline(connection.getState())
 			},
-			mutations: { networkMode: 'always', gcTime: 0 }
+			mutations: MUTATION_DEFAULTS
 		}
 	})
 

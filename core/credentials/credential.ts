@@ -4,13 +4,21 @@ import type { Specialty } from '../reference/specialties'
 export const CREDENTIAL_DECISIONS = ['approved', 'rejected'] as const
 export type CredentialDecision = (typeof CREDENTIAL_DECISIONS)[number]
 
+export const CREDENTIAL_KINDS = { doctor: 'licence', student: 'enrolment' } as const
+
+export const CREDENTIAL_STATUS_TONES = {
+	pending: 'warning',
+	approved: 'success',
+	rejected: 'danger'
+} as const
+
 /** `credentials/{id}`. No client reads it directly. */
 export interface Credential {
 	id: string
 	userId: string
 	name: string
 	role: MemberRole
-	kind: 'licence' | 'enrolment'
+	kind: (typeof CREDENTIAL_KINDS)[MemberRole]
 	/** The licence number or the student number. */
 	number: string
 	specialty: Specialty | null

@@ -7,6 +7,8 @@ export interface PushGateway {
 	register(): Promise<string | null>
 	/** Reports each push to the signed-in account until the returned function is called. */
 	onReceive(listener: PushListener): () => void
+	/** Shows a received push in the system's notification area. */
+	presentNotification(payload: PushPayload, title: string): Promise<void>
 	/** Reports each tapped notification, including the one that launched the app. */
 	onOpen(listener: PushListener): () => void
 	/** Removes the notifications that this device shows or has scheduled. */

@@ -1,7 +1,11 @@
 import type { User } from '@core/account/user'
 import { ApiError } from '@core/api/api-error'
 import type { ApiInput } from '@core/api/operations'
-import type { Credential, CredentialSummary } from '@core/credentials/credential'
+import {
+	CREDENTIAL_KINDS,
+	type Credential,
+	type CredentialSummary
+} from '@core/credentials/credential'
 
 import { prepareUploadAttachment } from '../media/upload-attachment'
 import type { RequestContext } from '../platform/context'
@@ -58,7 +62,7 @@ export function submitCredential(
 		const summary: CredentialSummary = {
 			...details,
 			id: credentialId,
-			kind: details.role === 'doctor' ? 'licence' : 'enrolment',
+			kind: CREDENTIAL_KINDS[details.role],
 			submissionNumber: (user.latestCredential?.submissionNumber ?? 0) + 1,
 			submittedAt: context.getTime(),
 			decision: null

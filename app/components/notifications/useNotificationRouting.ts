@@ -1,0 +1,43 @@
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native'
+import { useMemo } from 'react'
+import { shallow } from 'zustand/shallow'
+
+import type { PushPayload } from '@core/notifications/notification'
+
+import { useRequiredContext } from '@/hooks/useRequiredContext'
+import type { RouteTarget } from '@/navigation/app-routes'
+
+import { NOTIFICATION_PRESENTATIONS } from './notification-presentation'
+
+interface NotificationRouting {
+	isTargetOpen(payload: PushPayload): boolean
+	openTarget(payload: PushPayload): void
+}
+
+function getTarget({ kind, targetId }: PushPayload): RouteTarget {
+	return NOTIFICATION_PRESENTATIONS[kind].getRoute(targetId)
+}
+
+export function useNotificationRouting(): NotificationRouting {
+	const container = useRequiredContext(NavigationContainerRefContext, 'NavigationContainer')
+
+	return useMemo(() => {
+		function isTargetOpen(payload: PushPayload): boolean {
+			const { name, params } = getTarget(payload)
+			const currentRoute = container.getCurrentRoute()
+			return currentRoute?.name === name && shallow(currentRoute.params, params)
+		}
+
+		function openTarget(payload: PushPayload): void {
+			const { name, params } = getTarget(payload)
+			// The account may have lost the right that the route needs.
+			const isRouteAvailable = container.getRootState()?.routeNames.includes(name)
+			if (!isRouteAvailable || isTargetOpen(payload)) return
+			container.dispatch(
+				name === 'Home' ? StackActions.popTo(name, params) : StackActions.push(name, params)
+			)
+		}
+
+		return { isTargetOpen, openTarget }
+	}, [container])
+}

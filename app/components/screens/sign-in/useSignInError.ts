@@ -1,0 +1,20 @@
+import { isConnectionError, toApiError } from '@core/api/api-error'
+
+import { useErrorMessage } from '@/hooks/useErrorMessage'
+
+interface SignInError {
+	/** The server refused the input. */
+	fieldError?: string
+	/** The same input may succeed on a retry. */
+	retryMessage?: string
+}
+
+export function useSignInError(error: Error | null): SignInError {
+	const getErrorMessage = useErrorMessage()
+	if (!error) return {}
+
+	const isRetryable = isConnectionError(error) || toApiError(error).code === 'mail-unavailable'
+	return isRetryable
+		? { retryMessage: getErrorMessage(error) }
+		: { fieldError: getErrorMessage(error) }
+}

@@ -1,0 +1,20 @@
+import type { Profile } from '@core/directory/profile'
+import { toSearchTerm } from '@core/directory/profile-search'
+
+import { searchProfiles } from '@/services/directory/profile.service'
+
+import { useDebouncedValue } from '../useDebouncedValue'
+import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
+import { useSession } from '../useSession'
+
+export function useMemberSearchQuery(searchText: string): PagedQuery<Profile> {
+	const session = useSession()
+	const term = useDebouncedValue(toSearchTerm(searchText))
+
+	return usePagedQuery({
+		queryKey: ['memberSearch', term],
+		fetchPage: cursor => searchProfiles(session, term, cursor),
+		isPersisted: term === '',
+		shouldKeepPreviousItems: true
+	})
+}
