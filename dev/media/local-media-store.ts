@@ -41,6 +41,9 @@ export function createLocalMediaStore({
 		hasObject(path) {
 			return Promise.resolve(existsSync(getObjectFilePath(directory, path)))
 		},
+		readObject(path) {
+			return readFile(getObjectFilePath(directory, path))
+		},
 		async copyObject(sourcePath, destinationPath) {
 			const bytes = await readFile(getObjectFilePath(directory, sourcePath))
 			await writeObjectFile(getObjectFilePath(directory, destinationPath), bytes)

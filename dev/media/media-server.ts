@@ -54,10 +54,12 @@ async function handleRequest(request: IncomingMessage, directory: string): Promi
 	if (request.method === 'PUT') return storeObject(request, filePath)
 
 	const purpose = UPLOAD_PURPOSES.find(candidate => hasPurpose(path, candidate))
-	if (!purpose) return { status: 404 }
+	const contentType = purpose
+		? getUploadConstraints(purpose).contentType
+		: 'application/octet-stream'
 	return {
 		status: 200,
-		headers: { 'content-type': getUploadConstraints(purpose).contentType },
+		headers: { 'content-type': contentType },
 		body: await readFile(filePath)
 	}
 }

@@ -22,18 +22,20 @@ export function createBucketMediaStore(bucket: Bucket): MediaStore {
 			return { url, headers }
 		},
 		async createDownloadUrl(path) {
-			const [url] = await bucket
-				.file(path)
-				.getSignedUrl({
-					version: 'v4',
-					action: 'read',
-					expires: Date.now() + DOWNLOAD_URL_LIFETIME_MS
-				})
+			const [url] = await bucket.file(path).getSignedUrl({
+				version: 'v4',
+				action: 'read',
+				expires: Date.now() + DOWNLOAD_URL_LIFETIME_MS
+			})
 			return url
 		},
 		async hasObject(path) {
 			const [exists] = await bucket.file(path).exists()
 			return exists
+		},
+		async readObject(path) {
+			const [bytes] = await bucket.file(path).download()
+			return bytes
 		},
 		async copyObject(sourcePath, destinationPath) {
 			await bucket.file(sourcePath).copy(bucket.file(destinationPath))
