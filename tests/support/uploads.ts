@@ -2,7 +2,8 @@ import { createId } from '@core/id'
 import type { UploadPurpose } from '@core/media/upload-policy'
 
 import { storeUpload } from '@dev/media/store-upload'
-import { createDevServerContext } from '@dev/server-context'
+
+import { createSharedServerContext } from './server-context'
 
 const JPEG_BASE64 =
 	'/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAGAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAT/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAAAP/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AKwAf//Z'
@@ -16,7 +17,7 @@ export function createStoredUpload(
 	ownerId: string,
 	purpose: UploadPurpose,
 	{
-		context = createDevServerContext(),
+		context = createSharedServerContext(),
 		bytes = new Uint8Array(Buffer.from(JPEG_BASE64, 'base64')),
 		isReferenced = false
 	} = {}
