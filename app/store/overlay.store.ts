@@ -1,4 +1,4 @@
-import { createContext } from 'react'
+import { type ReactElement, createContext } from 'react'
 import { type StoreApi, createStore, useStore } from 'zustand'
 
 import { useRequiredContext } from '@/hooks/useRequiredContext'
@@ -33,11 +33,13 @@ interface OverlayState {
 	overlays: OverlayEntry[]
 	dialog: (ConfirmOptions & { resolve: (isConfirmed: boolean) => void }) | null
 	toast: ToastContent | null
+	cover: ReactElement | null
 	upsertOverlay: (entry: OverlayEntry) => void
 	removeOverlay: (id: string) => void
 	openDialog: (options: ConfirmOptions) => Promise<boolean>
 	closeDialog: (isConfirmed: boolean) => void
 	setToast: (toast: ToastContent | null) => void
+	setCover: (cover: ReactElement | null) => void
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
@@ -45,6 +47,7 @@ export function createOverlayStore(): StoreApi<OverlayState> {
 		overlays: [],
 		dialog: null,
 		toast: null,
+		cover: null,
 		upsertOverlay: entry =>
 			set(({ overlays }) => ({
 				overlays: overlays.some(({ id }) => id === entry.id)
@@ -62,7 +65,8 @@ export function createOverlayStore(): StoreApi<OverlayState> {
 			get().dialog?.resolve(isConfirmed)
 			set({ dialog: null })
 		},
-		setToast: toast => set({ toast })
+		setToast: toast => set({ toast }),
+		setCover: cover => set({ cover })
 	}))
 }
 

@@ -7,7 +7,10 @@ type SizeIssue = z.core.$ZodIssueTooBig | z.core.$ZodIssueTooSmall
 
 function isBlank(input: unknown): boolean {
 	return (
-		input === undefined || input === null || (typeof input === 'string' && input.trim() === '')
+		input === undefined ||
+		input === null ||
+		input === false ||
+		(typeof input === 'string' && input.trim() === '')
 	)
 }
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import type { ReactElement, ReactNode, Ref } from 'react'
+import { type ReactElement, type ReactNode, type Ref, useEffect, useEffectEvent } from 'react'
 import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -60,9 +60,16 @@ export function PagedList<Item>({
 	const hasItems = items.length > 0
 	const hasTopGap = variant === 'cards' || (!hasItems && !query.isLoading)
 
+	// A filtered page can be empty while later pages are not, and an empty list cannot be scrolled.
+	const isLoadedEmpty = !hasItems && !error && !query.isLoading
+	const loadNextPage = useEffectEvent(() => query.loadMore())
+	useEffect(() => {
+		if (isLoadedEmpty) loadNextPage()
+	}, [isLoadedEmpty, query.updatedAt])
+
 	function renderPlaceholder(): ReactNode {
 		if (error) return <ErrorState error={error} onRetry={() => query.refresh()} />
-		return query.isLoading ? skeleton : empty
+		return query.isLoading || query.isLoadingMore ? skeleton : empty
 	}
 
 	function renderListEnd(): ReactNode {

@@ -15,7 +15,6 @@ interface QueryState<Data> {
 	data: Data | null | undefined
 	error: unknown
 	dataUpdatedAt: number
-	isPaused?: boolean
 	refetch: () => unknown
 }
 
@@ -59,7 +58,7 @@ export function QueryView<Data>({
 	if (data === undefined) {
 		return (
 			<ScrollBody>
-				{hasError || query.isPaused ? (
+				{hasError ? (
 					<ErrorState error={error} onRetry={() => void query.refetch()} />
 				) : (
 					skeleton

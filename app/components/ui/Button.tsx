@@ -28,7 +28,7 @@ const getButtonClasses = cva('items-center justify-center', {
 			ghost: ''
 		},
 		size: {
-			md: 'min-h-[50px] grow rounded-control px-4 py-2',
+			md: 'min-h-[50px] rounded-control px-4 py-2',
 			sm: 'min-h-[34px] rounded-full px-3.5 py-1'
 		}
 	}

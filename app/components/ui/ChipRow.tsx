@@ -20,6 +20,7 @@ export function ChipRow({ children, isWrapping = false, className }: ChipRowProp
 		<View className={cn('-mx-4 -my-1', className)}>
 			<ScrollView
 				horizontal
+				className='grow-0'
 				showsHorizontalScrollIndicator={false}
 				keyboardShouldPersistTaps='handled'
 				contentContainerClassName='items-center gap-1.5 px-4'

@@ -45,7 +45,7 @@ export function EmptyState({
 					{message}
 				</Text>
 			)}
-			{action && <Button {...action} size='sm' />}
+			{action && <Button {...action} size='sm' className='-mb-1' />}
 		</View>
 	)
 }

@@ -11,7 +11,6 @@ import type { PressHandler } from '@/hooks/usePendingPress'
 import { EmptyState } from './EmptyState'
 
 interface ErrorStateProps {
-	/** `null` when the request never started because the device is offline. */
 	error: unknown
 	onRetry: PressHandler
 	className?: string
@@ -20,13 +19,13 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry, className }: ErrorStateProps): ReactElement {
 	const { t } = useTranslation()
 	const getErrorMessage = useErrorMessage()
-	const isUnreachable = error === null || isConnectionError(error)
+	const isUnreachable = isConnectionError(error)
 	return (
 		<EmptyState
 			icon={isUnreachable ? WifiOff : CircleAlert}
 			tone={isUnreachable ? 'warning' : 'danger'}
 			title={t('loadFailed.title')}
-			message={error === null ? t('offline.noConnection') : getErrorMessage(error)}
+			message={getErrorMessage(error)}
 			action={{ label: t('retry'), onPress: onRetry }}
 			className={className}
 		/>

@@ -25,7 +25,7 @@ interface LayerProps {
 
 /**
  * The root of one native window: the app or an overlay. It sets the theme variables, and the topmost
- * layer draws the dialog and the toast, so that neither needs a native modal of its own.
+ * layer draws the dialog, the toast and the cover, so that none needs a native modal of its own.
  */
 export function Layer({ id, children }: LayerProps): ReactElement {
 	const { scheme } = useTheme()
@@ -35,16 +35,26 @@ export function Layer({ id, children }: LayerProps): ReactElement {
 			!overlays.some(overlay => overlay.id === id && !overlay.isOpen)
 	)
 	const dialog = useOverlayStore(state => (isTopmost ? state.dialog : null))
+	const cover = useOverlayStore(state => (isTopmost ? state.cover : null))
 	const toast = useOverlayStore(state => (isTopmost ? state.toast : null))
 
 	return (
 		<LayerIdContext value={id}>
 			<View className='flex-1' style={THEME_STYLES[scheme]}>
-				<View collapsable={false} aria-hidden={dialog !== null} className='flex-1'>
+				<View
+					collapsable={false}
+					aria-hidden={dialog !== null || cover !== null}
+					className='flex-1'
+				>
 					{children}
 				</View>
-				{dialog && <ConfirmDialog options={dialog} />}
-				{toast && <Toast content={toast} />}
+				{dialog && !cover && <ConfirmDialog options={dialog} />}
+				{toast && !cover && <Toast content={toast} />}
+				{cover && (
+					<View className='absolute bottom-0 left-0 right-0 top-0 bg-background'>
+						{cover}
+					</View>
+				)}
 			</View>
 		</LayerIdContext>
 	)

@@ -59,7 +59,7 @@ function OverlayModal({
 }: OverlayProps & { onDismissed: () => void }): ReactElement {
 	const id = useId()
 	const parentId = useContext(LayerIdContext)
-	const { overlays, dialog, upsertOverlay, removeOverlay, closeDialog } = useOverlayStore(
+	const { overlays, dialog, cover, upsertOverlay, removeOverlay, closeDialog } = useOverlayStore(
 		state => state
 	)
 	const isFirstSibling = overlays.find(overlay => overlay.parentId === parentId)?.id === id
@@ -98,13 +98,19 @@ function OverlayModal({
 		return () => clearTimeout(timer)
 	}, [hasExited])
 
+	function handleBackPress(): void {
+		if (cover) return
+		if (dialog) closeDialog(false)
+		else onClose()
+	}
+
 	return (
 		<Modal
 			transparent
 			statusBarTranslucent
 			navigationBarTranslucent
 			visible={isFirstSibling && !hasExited}
-			onRequestClose={() => (dialog ? closeDialog(false) : onClose())}
+			onRequestClose={handleBackPress}
 			onDismiss={onDismissed}
 		>
 			<GestureHandlerRootView>

@@ -85,6 +85,8 @@ function SheetPanel({
 	const insets = useSafeAreaInsets()
 	const panelHeight = useSharedValue(useWindowDimensions().height)
 	const dragOffset = useSharedValue(0)
+	// In Yoga, one growing descendant stretches a content-sized panel to the full height.
+	const growClass = isFullHeight ? 'grow' : 'grow-0'
 
 	const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
 	const slideStyle = useAnimatedStyle(() => ({
@@ -119,7 +121,7 @@ function SheetPanel({
 			>
 				<View
 					onAccessibilityEscape={onClose}
-					className='shrink grow rounded-t-sheet bg-surface'
+					className={cn('shrink rounded-t-sheet bg-surface', growClass)}
 				>
 					<GestureDetector gesture={dragGesture}>
 						<View collapsable={false} className='pb-1 pt-2.5'>
@@ -147,6 +149,7 @@ function SheetPanel({
 					</GestureDetector>
 					{!!header && <View className='px-5 pb-2'>{header}</View>}
 					<ScrollView
+						className={growClass}
 						alwaysBounceVertical={false}
 						keyboardShouldPersistTaps='handled'
 						contentContainerClassName={cn('gap-3 px-5 pb-4', className)}

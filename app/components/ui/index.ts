@@ -2,6 +2,7 @@ export { cn } from '@core/design/cn'
 export { type Tone, getSeededTone } from '@core/design/tones'
 
 export { ActionSheet, type SheetAction } from './ActionSheet'
+export { AppCover } from './AppCover'
 export { Avatar, type AvatarProps } from './Avatar'
 export { Badge } from './Badge'
 export { type Action, Button, type ButtonProps } from './Button'

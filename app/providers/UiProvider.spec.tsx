@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/ui'
+import { useAppearanceStore } from '@/store/appearance.store'
+
+import { createMemoryKeyValueStore } from '@dev/fakes/memory-key-value-store'
+import { renderUi } from '@tests/support/render-ui'
+
+it('keeps the chosen language after a restart', async () => {
+	function LanguageButton() {
+		const { t } = useTranslation()
+		const setLanguage = useAppearanceStore(state => state.setLanguage)
+		return <Button label={t('save')} onPress={() => setLanguage('ko')} />
+	}
+	const storage = createMemoryKeyValueStore()
+	await renderUi(<LanguageButton />, { storage })
+	fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+	await screen.findByText('저장')
+
+	screen.unmount()
+	await renderUi(<LanguageButton />, { storage })
+
+	expect(screen.getByText('저장')).toBeOnTheScreen()
+})
+
+it('mounts the app again when the user retries after a render error', async () => {
+	function FailingButton() {
+		const [shouldThrow, setShouldThrow] = useState(false)
+		if (shouldThrow) throw new Error('shouldThrow is true')
+		return <Button label='Open' onPress={() => setShouldThrow(true)} />
+	}
+	const errorLog = jest.spyOn(console, 'error').mockImplementation()
+	await renderUi(<FailingButton />)
+
+	fireEvent.press(screen.getByRole('button', { name: 'Open' }))
+	fireEvent.press(await screen.findByRole('button', { name: 'Try again' }))
+
+	expect(await screen.findByRole('button', { name: 'Open' })).toBeOnTheScreen()
+	errorLog.mockRestore()
+})
