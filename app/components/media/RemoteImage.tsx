@@ -13,6 +13,7 @@ export interface RemoteImageProps {
 	 * path, since signed URLs change, and leave it out for credentials and decrypted images.
 	 */
 	source: ImageSource | null
+	/** Empty inside a control that has its own label. */
 	accessibilityLabel: string
 	contentFit?: ImageContentFit
 	/** Keeps every pixel in memory, for an image that can be zoomed. */
@@ -61,8 +62,7 @@ export function RemoteImage({
 			{isLoading && <Spinner tone='muted' />}
 			{source && !isFailed && (
 				<Image
-					accessible
-					accessibilityRole='image'
+					accessible={accessibilityLabel !== ''}
 					accessibilityLabel={accessibilityLabel}
 					source={source}
 					recyclingKey={source.cacheKey}

@@ -59,7 +59,9 @@ export function useImageEditor(image: PickedImage, purpose: UploadPurpose): Imag
 			setPreview({ edit, output: await renderOutput() })
 		} catch (error) {
 			if (toApiError(error).code === 'image-too-large') throw error
-			throw new ApiError('image-edit-failed', `Rendering the edit failed: ${String(error)}`)
+			// Android's decoder quotes the whole data URI, which is the uncovered image.
+			const cause = String(error).replace(/data:\S+/g, '<data URI>')
+			throw new ApiError('image-edit-failed', `Rendering the edit failed: ${cause}`)
 		} finally {
 			setFlattenRequest(null)
 		}
