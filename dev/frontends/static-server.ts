@@ -1,0 +1,27 @@
+import { LOOPBACK_HOST, type PortName, getLoopbackUrl, getPorts } from '../ports'
+import { startProcess } from '../runner/child-process'
+import { requireFreePorts } from '../runner/prerequisites'
+import type { ServiceGroup } from '../runner/service-group'
+import { waitUntilServing } from '../runner/wait-until-serving'
+
+/** Serves a single-page app: an unknown path gets index.html. */
+export async function serveDirectory(
+	services: ServiceGroup,
+	directory: string,
+	portName: PortName
+): Promise<void> {
+	await requireFreePorts([portName])
+	startProcess(
+		services,
+		[
+			'vite',
+			'preview',
+			`--outDir=${directory}`,
+			`--host=${LOOPBACK_HOST}`,
+			`--port=${getPorts()[portName]}`
+		],
+		// Vite exits when its standard input ends, so it gets a pipe that stays open.
+		{ stdio: ['pipe', 'ignore', 'inherit'] }
+	)
+	await waitUntilServing(getLoopbackUrl(portName))
+}

@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+const CHROMIUM_EXECUTABLE_NAMES = ['chromium', 'chromium-browser']
+
+function findChromiumPath() {
+	const chromiumPath = (process.env.PATH ?? '')
+		.split(path.delimiter)
+		.flatMap(directory => CHROMIUM_EXECUTABLE_NAMES.map(name => path.join(directory, name)))
+		.find(candidatePath => existsSync(candidatePath))
+	if (!chromiumPath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set')
+	return chromiumPath
+}
+
+export const LAUNCH_OPTIONS = {
+	executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath(),
+	args: [
+		'--disable-background-networking',
+		'--disable-component-update',
+		'--disable-gpu',
+		'--disable-quic',
+		'--disable-sync',
+		'--no-first-run',
+		// A link or an image in test data must not reach any host except loopback.
+		'--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'
+	]
+}

@@ -1,0 +1,38 @@
+import type { Browser, BrowserContextOptions, ConsoleMessage } from '@playwright/test'
+
+/** Output of the browser and of libraries, which says nothing about our code. */
+const IGNORED_MESSAGE_PATTERNS = [
+	// Chromium logs every refused or failed request, including the ones that a test provokes.
+	/^Failed to load resource/,
+	/^WebSocket connection to .* failed/,
+	/@firebase\/firestore.*(transport errored|Could not reach Cloud Firestore backend)/s,
+	// react-native-web deprecates or lacks these, and phones support them.
+	/^props\.pointerEvents is deprecated/,
+	/^"(shadow|textShadow)\*" style props are deprecated/,
+	/^Animated: `useNativeDriver` is not supported/
+]
+
+const pageErrors: string[] = []
+
+function recordConsoleMessage(message: ConsoleMessage) {
+	if (message.type() !== 'warning' && message.type() !== 'error') return
+	if (IGNORED_MESSAGE_PATTERNS.some(pattern => pattern.test(message.text()))) return
+	pageErrors.push(`console ${message.type()}: ${message.text()}`)
+}
+
+/** Returns and clears the uncaught errors and console warnings of every page. */
+export function drainPageErrors() {
+	return pageErrors.splice(0)
+}
+
+/** Creates a blank page with storage of its own, like a separate device. */
+export async function createPage(browser: Browser, options: BrowserContextOptions = {}) {
+	const context = await browser.newContext(options)
+	context.on('console', recordConsoleMessage)
+	context.on('weberror', event =>
+		pageErrors.push(`uncaught: ${event.error().stack ?? event.error()}`)
+	)
+	// Against a running Metro, these sockets would reload the page whenever a file is saved.
+	await context.routeWebSocket(/\/(hot|message)$/, () => {})
+	return context.newPage()
+}
