@@ -4,11 +4,11 @@ import { View } from 'react-native'
 
 import { cn } from '@core/design/cn'
 
-import { type PressHandler, usePendingPress } from '@/hooks/usePendingPress'
+import type { PressHandler } from '@/hooks/usePendingPress'
 
+import { ActionTouchable } from './ActionTouchable'
 import { Icon, type IconComponent, Spinner } from './Icon'
 import { type ContentTone, Text } from './Text'
-import { Touchable } from './Touchable'
 
 const CONTENT_TONES = {
 	primary: 'onPrimary',
@@ -55,52 +55,43 @@ export interface ButtonProps extends Action {
 /** While a promise returned by `onPress` is pending, it shows a spinner and ignores taps. */
 export function Button({
 	label,
-	onPress,
 	variant = 'primary',
 	size = 'md',
 	icon,
-	isLoading = false,
-	disabled = false,
 	accessibilityLabel = label,
-	className
+	...props
 }: ButtonProps): ReactElement {
-	const { isPending, handlePress } = usePendingPress(onPress)
-	const isBusy = isLoading || isPending
-	const tone = disabled ? 'muted' : CONTENT_TONES[variant]
+	const tone = props.disabled ? 'muted' : CONTENT_TONES[variant]
 	const isSmall = size === 'sm'
 
 	return (
-		<Touchable
-			aria-label={accessibilityLabel}
-			aria-busy={isBusy}
-			disabled={disabled || isBusy}
-			onPress={handlePress}
-			className={cn('min-h-11 min-w-11 justify-center', className)}
-		>
-			<View
-				className={cn(
-					getButtonClasses({ variant, size }),
-					disabled && variant !== 'ghost' && 'bg-foreground-muted/12'
-				)}
-			>
+		<ActionTouchable accessibilityLabel={accessibilityLabel} {...props}>
+			{isBusy => (
 				<View
 					className={cn(
-						'max-w-full flex-row items-center',
-						isSmall ? 'gap-1.5' : 'gap-2',
-						isBusy && 'opacity-0'
+						getButtonClasses({ variant, size }),
+						props.disabled && variant !== 'ghost' && 'bg-foreground-muted/12'
 					)}
 				>
-					{icon && <Icon icon={icon} size={isSmall ? 15 : 18} tone={tone} />}
-					<Text
-						variant={isSmall ? 'label' : 'headline'}
-						tone={tone}
-						className='shrink text-center'
+					<View
+						className={cn(
+							'max-w-full flex-row items-center',
+							isSmall ? 'gap-1.5' : 'gap-2',
+							isBusy && 'opacity-0'
+						)}
 					>
-						{label}
-					</Text>
+						{icon && <Icon icon={icon} size={isSmall ? 15 : 18} tone={tone} />}
+						<Text
+							variant={isSmall ? 'label' : 'headline'}
+							tone={tone}
+							className='shrink text-center'
+						>
+							{label}
+						</Text>
+					</View>
+					{isBusy && <Spinner tone={tone} className='absolute' />}
 				</View>
-				{isBusy && <Spinner tone={tone} className='absolute' />}
-			</View>
-		</Touchable>
+			)}
+		</ActionTouchable>
 	)
 }

@@ -8,7 +8,7 @@ import { type Action, Button } from './Button'
 import { Gradient } from './Gradient'
 import type { IconComponent } from './Icon'
 import { IconTile } from './IconTile'
-import { Text } from './Text'
+import { StateText } from './StateText'
 
 interface EmptyStateProps {
 	icon: IconComponent
@@ -37,14 +37,7 @@ export function EmptyState({
 		>
 			{tone === 'primary' && <Gradient className='opacity-50' />}
 			<IconTile icon={icon} tone={tone} size='lg' className='mb-1' />
-			<Text role='heading' variant='headline' className='text-center'>
-				{title}
-			</Text>
-			{!!message && (
-				<Text variant='secondary' tone='muted' className='text-center'>
-					{message}
-				</Text>
-			)}
+			<StateText title={title} titleVariant='headline' message={message} />
 			{action && <Button {...action} size='sm' className='-mb-1' />}
 		</View>
 	)

@@ -4,11 +4,11 @@ import { View } from 'react-native'
 
 import { cn } from '@core/design/cn'
 
-import { type PressHandler, usePendingPress } from '@/hooks/usePendingPress'
+import type { PressHandler } from '@/hooks/usePendingPress'
 
+import { ActionTouchable } from './ActionTouchable'
 import { Icon, type IconComponent, Spinner } from './Icon'
 import type { ContentTone } from './Text'
-import { Touchable } from './Touchable'
 
 const getCircleClasses = cva('h-10 w-10 items-center justify-center rounded-full', {
 	variants: { variant: { filled: 'bg-surface-elevated', primary: 'bg-primary', plain: '' } }
@@ -32,40 +32,30 @@ interface IconButtonProps {
 /** A 40-point circle in a 44-point target. */
 export function IconButton({
 	icon,
-	accessibilityLabel,
-	onPress,
 	variant = 'filled',
 	tone = variant === 'primary' ? 'onPrimary' : 'default',
 	isFilled,
 	hasDot = false,
-	isLoading = false,
-	disabled = false,
-	className
+	className,
+	...props
 }: IconButtonProps): ReactElement {
-	const { isPending, handlePress } = usePendingPress(onPress)
-	const isBusy = isLoading || isPending
 	return (
-		<Touchable
-			aria-label={accessibilityLabel}
-			aria-busy={isBusy}
-			disabled={disabled || isBusy}
-			onPress={handlePress}
-			className={cn(
-				'h-11 w-11 items-center justify-center',
-				disabled && 'opacity-40',
-				className
-			)}
+		<ActionTouchable
+			className={cn('h-11 w-11 items-center', props.disabled && 'opacity-40', className)}
+			{...props}
 		>
-			<View className={getCircleClasses({ variant })}>
-				{isBusy ? (
-					<Spinner tone={tone} />
-				) : (
-					<Icon icon={icon} tone={tone} isFilled={isFilled} />
-				)}
-			</View>
-			{hasDot && (
-				<View className='absolute right-0.5 top-0.5 h-3.5 w-3.5 rounded-full border-2 border-surface bg-primary-text' />
+			{isBusy => (
+				<View className={getCircleClasses({ variant })}>
+					{isBusy ? (
+						<Spinner tone={tone} />
+					) : (
+						<Icon icon={icon} tone={tone} isFilled={isFilled} />
+					)}
+					{hasDot && (
+						<View className='absolute right-0 top-0 h-3.5 w-3.5 rounded-full border-2 border-surface bg-primary-text' />
+					)}
+				</View>
 			)}
-		</Touchable>
+		</ActionTouchable>
 	)
 }

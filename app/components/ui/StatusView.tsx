@@ -8,7 +8,7 @@ import type { Tone } from '@core/design/tones'
 import { Gradient } from './Gradient'
 import type { IconComponent } from './Icon'
 import { IconTile } from './IconTile'
-import { Text } from './Text'
+import { StateText } from './StateText'
 
 interface StatusViewProps {
 	icon: IconComponent
@@ -44,14 +44,7 @@ export function StatusView({
 				<View className={cn('grow gap-3', !children && 'justify-center pb-16')}>
 					<View className='mb-4 items-center gap-2'>
 						<IconTile icon={icon} tone={tone} size='xl' className='mb-3' />
-						<Text role='heading' variant='display' className='text-center'>
-							{title}
-						</Text>
-						{!!message && (
-							<Text variant='secondary' tone='muted' className='text-center'>
-								{message}
-							</Text>
-						)}
+						<StateText title={title} titleVariant='display' message={message} />
 					</View>
 					{children}
 				</View>

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react'
 
 import { cn } from '@core/design/cn'
 
-import { usePendingPress } from '@/hooks/usePendingPress'
-
+import { ActionTouchable } from './ActionTouchable'
 import type { Action } from './Button'
 import { type ContentTone, Text } from './Text'
-import { Touchable } from './Touchable'
 
 interface TextButtonProps extends Action {
 	tone?: ContentTone
@@ -18,25 +16,26 @@ interface TextButtonProps extends Action {
 /** A coloured label with no fill and no side padding, in a 44-point target. */
 export function TextButton({
 	label,
-	onPress,
 	tone = 'primary',
-	disabled = false,
 	accessibilityLabel = label,
-	className
+	className,
+	...props
 }: TextButtonProps): ReactElement {
-	const { isPending, handlePress } = usePendingPress(onPress)
-	const isInactive = disabled || isPending
 	return (
-		<Touchable
-			aria-label={accessibilityLabel}
-			aria-busy={isPending}
-			disabled={isInactive}
-			onPress={handlePress}
-			className={cn('min-h-11 min-w-11 items-center justify-center', className)}
+		<ActionTouchable
+			accessibilityLabel={accessibilityLabel}
+			className={cn('items-center', className)}
+			{...props}
 		>
-			<Text variant='secondary' weight='semibold' tone={isInactive ? 'muted' : tone}>
-				{label}
-			</Text>
-		</Touchable>
+			{isBusy => (
+				<Text
+					variant='secondary'
+					weight='semibold'
+					tone={isBusy || props.disabled ? 'muted' : tone}
+				>
+					{label}
+				</Text>
+			)}
+		</ActionTouchable>
 	)
 }
