@@ -34,10 +34,22 @@ service cloud.firestore {
 			return request.auth.uid == userId && isMember();
 		}
 
+		function isOwningRecruiter(recruiterId) {
+			let caller = getCaller();
+			return request.auth.uid == recruiterId
+				&& isVerified(caller)
+				&& caller.isRecruiter
+				&& caller.role in ['doctor', 'staff'];
+		}
+
 		// Field validation
 
 		function isBoundedList(value, maxSize) {
 			return value is list && value.size() <= maxSize;
+		}
+
+		function isBoundedString(value, maxSize) {
+			return value is string && value.size() <= maxSize;
 		}
 
 		function hasOnlyCreationTime(data) {
@@ -68,6 +80,16 @@ service cloud.firestore {
 					&& isValidPreferences(request.resource.data);
 			}
 
+			match /pointEntries/{entryId} {
+				allow read: if isOwner(userId);
+			}
+
+			match /savedPostings/{postingId} {
+				allow read: if isOwner(userId);
+				allow create, update: if isOwningMember(userId) && hasOnlyCreationTime(request.resource.data);
+				allow delete: if isOwningMember(userId);
+			}
+
 			match /userBlocks/{blockedUserId} {
 				allow read: if isOwner(userId);
 				allow create, update: if isOwningMember(userId)
@@ -87,5 +109,92 @@ service cloud.firestore {
 		}
 
 		// Messaging
+
+		match /conversations/{conversationId} {
+			function getConversation() {
+				return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+			}
+
+			function isParticipant(conversation) {
+				return request.auth.uid in conversation.memberIds && isMember();
+			}
+
+			allow read: if isParticipant(resource.data);
+
+			match /keyEpochs/{keyEpoch} {
+				allow get: if isParticipant(getConversation());
+			}
+
+			match /deletedMessages/{messageId} {
+				allow get: if isParticipant(getConversation());
+			}
+
+			match /members/{userId} {
+				function isReadCursorAdvance(data) {
+					return data.diff(resource.data).affectedKeys().hasOnly(['lastReadAt', 'lastReadMessageId'])
+						&& data.lastReadAt is number
+						&& data.lastReadAt >= resource.data.lastReadAt
+						&& data.lastReadAt <= request.time.toMillis() + 60000
+						&& isBoundedString(data.lastReadMessageId, 200);
+				}
+
+				allow read: if isParticipant(getConversation());
+				allow update: if isOwningMember(userId) && isReadCursorAdvance(request.resource.data);
+			}
+
+			match /messages/{messageId} {
+				function isValidMessage(data) {
+					return messageId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,99}')
+						&& data.keys().hasOnly(['conversationId', 'senderId', 'kind', 'ciphertext', 'nonce', 'commitment', 'keyVersions', 'keyEpoch', 'imagePath', 'shooterBatchId', 'expiresAt', 'sentAt', 'deletedFor'])
+						&& data.conversationId == conversationId
+						&& data.senderId == request.auth.uid
+						&& data.sentAt == request.time
+						&& isBoundedString(data.ciphertext, 56000)
+						&& isBoundedString(data.nonce, 32)
+						&& isBoundedString(data.commitment, 88)
+						&& data.shooterBatchId == null
+						&& data.expiresAt == null
+						&& data.deletedFor == [];
+				}
+
+				// The server signs downloads of this path and deletes it with the message.
+				function isOwnUnusedUpload(path) {
+					let upload = get(/databases/$(database)/documents/uploads/$(path.replace('/', '_'))).data;
+					return path.matches('message/.+')
+						&& upload.path == path
+						&& upload.ownerId == request.auth.uid
+						&& upload.status == 'pending';
+				}
+
+				function hasValidAttachment(data) {
+					return data.kind == 'text'
+						? data.imagePath == null
+						: data.kind == 'image' && isOwnUnusedUpload(data.imagePath);
+				}
+
+				function canReachPeer(memberIds) {
+					let peerId = memberIds[0] == request.auth.uid ? memberIds[1] : memberIds[0];
+					return exists(/databases/$(database)/documents/profiles/$(peerId))
+						&& !exists(/databases/$(database)/documents/users/$(peerId)/userBlocks/$(request.auth.uid));
+				}
+
+				function isDeliverable(data, conversation) {
+					return conversation.type == 'group'
+						? conversation.isKeyEpochPublished && data.keyEpoch == conversation.keyEpoch && data.keyVersions == null
+						: data.keyVersions == conversation.keyVersions && data.keyEpoch == null && canReachPeer(conversation.memberIds);
+				}
+
+				function canSend(data, conversation) {
+					return isParticipant(conversation)
+						&& isValidMessage(data)
+						&& hasValidAttachment(data)
+						&& isDeliverable(data, conversation)
+						&& !exists(/databases/$(database)/documents/conversations/$(conversationId)/deletedMessages/$(messageId));
+				}
+
+				allow read: if isParticipant(getConversation());
+				allow create: if canSend(request.resource.data, getConversation());
+			}
+		}
 	}
 }

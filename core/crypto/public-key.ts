@@ -2,7 +2,8 @@ import nacl from 'tweetnacl'
 import { decodeBase64 } from 'tweetnacl-util'
 import { z } from 'zod'
 
-const BASE64_KEY_PATTERN = /^[A-Za-z0-9+/]{43}=$/
+/** 32 bytes in base64. */
+export const base64KeySchema = z.string().regex(/^[A-Za-z0-9+/]{43}=$/, { abort: true })
 
 // X25519 clamps every scalar to a multiple of the cofactor, so any scalar maps a low-order point to zero.
 const PROBE_SCALAR = new Uint8Array(nacl.scalarMult.scalarLength).fill(1)
@@ -12,10 +13,7 @@ function isLowOrderPoint(publicKey: Uint8Array): boolean {
 	return nacl.scalarMult(PROBE_SCALAR, publicKey).every(byte => byte === 0)
 }
 
-export const publicKeySchema = z
-	.string()
-	.regex(BASE64_KEY_PATTERN, { abort: true })
-	.refine(
-		publicKey => !isLowOrderPoint(decodeBase64(publicKey)),
-		'Expected a key that is not a low-order point'
-	)
+export const publicKeySchema = base64KeySchema.refine(
+	publicKey => !isLowOrderPoint(decodeBase64(publicKey)),
+	'Expected a key that is not a low-order point'
+)

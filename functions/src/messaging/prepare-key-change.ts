@@ -1,6 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore'
 
+import { type Conversation, getConversationPath } from '@core/messaging/conversation'
+
 import type { RequestContext } from '../platform/context'
+import { listRecords } from '../platform/documents'
+import { advanceKeyEpoch } from './conversation-records'
 
 /**
  * Reads the caller's conversations and returns the function that records their new key version.
@@ -11,12 +15,17 @@ export async function prepareKeyChange(
 	transaction: Transaction,
 	keyVersion: number
 ): Promise<() => void> {
-	const conversations = await transaction.get(
-		firestore.collection('conversations').where('memberIds', 'array-contains', caller.id)
+	const conversations = await listRecords<Conversation>(
+		firestore.collection('conversations').where('memberIds', 'array-contains', caller.id),
+		transaction
 	)
 
 	return () => {
-		for (const { ref } of conversations.docs)
-			transaction.update(ref, `keyVersions.${caller.id}`, keyVersion)
+		for (const conversation of conversations) {
+			transaction.update(firestore.doc(getConversationPath(conversation.id)), {
+				keyVersions: { ...conversation.keyVersions, [caller.id]: keyVersion },
+				...(conversation.type === 'group' && advanceKeyEpoch(conversation))
+			})
+		}
 	}
 }

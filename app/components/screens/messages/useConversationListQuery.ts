@@ -1,0 +1,102 @@
+import { getChoseong } from 'es-hangul'
+import { useEffect } from 'react'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
+
+import { ApiError } from '@core/api/api-error'
+import { type Conversation, findPeerId, listPeerIds } from '@core/messaging/conversation'
+import { containsPhrase } from '@core/text/search'
+
+import { useMemberNames } from '@/hooks/messaging/useMemberNames'
+import { useMessenger } from '@/hooks/messaging/useMessenger'
+import { useIsOffline } from '@/hooks/useIsOffline'
+import type { PagedQuery } from '@/hooks/usePagedQuery'
+import { usePreferences } from '@/hooks/usePreferences'
+
+export const CONVERSATION_FILTERS = ['all', 'unread', 'group', 'whisper'] as const
+export type ConversationFilter = (typeof CONVERSATION_FILTERS)[number]
+
+/** With fewer rows the list may not scroll, so it could not ask for the next page itself. */
+const MIN_SCROLLABLE_ROW_COUNT = 12
+
+function useNameMatcher(
+	conversations: Conversation[],
+	searchText: string
+): (conversation: Conversation) => boolean {
+	const { userId } = useMessenger().session
+	const isSearching = searchText.trim() !== ''
+	const peerIds = isSearching ? listPeerIds(conversations, userId) : []
+	const names = useMemberNames(peerIds)
+	const namesById = new Map<string | null, string | undefined>(
+		peerIds.map((peerId, index) => [peerId, names[index]])
+	)
+
+	return conversation => {
+		if (!isSearching) return true
+		const title = conversation.title ?? namesById.get(findPeerId(conversation, userId)) ?? ''
+		return containsPhrase(title, searchText) || containsPhrase(getChoseong(title), searchText)
+	}
+}
+
+/** The conversations that match, pinned ones first and then by their latest sent or queued message. */
+export function useConversationListQuery(
+	filter: ConversationFilter,
+	searchText: string
+): PagedQuery<Conversation> {
+	const { conversations, drafts, outbox, unreadCounts } = useMessenger()
+	const { items, isSynced, isLoadingMore, nextPageCursor, error } = useStore(conversations.store)
+	const { entries } = useStore(outbox.store)
+	const draftIds = useStore(
+		drafts,
+		useShallow(state => Object.keys(state).filter(id => state[id]))
+	)
+	const counts = useStore(unreadCounts)
+	const { pinnedConversationIds } = usePreferences()
+	const matchesName = useNameMatcher(items, searchText)
+	const isOffline = useIsOffline()
+
+	const queueTimes = new Map(
+		entries.flatMap(({ conversationIds, createdAt }) =>
+			conversationIds.map(id => [id, createdAt] as const)
+		)
+	)
+	const getActivityTime = ({ id, lastActivityAt }: Conversation): number =>
+		Math.max(lastActivityAt, queueTimes.get(id) ?? 0)
+	const getPinRank = ({ id }: Conversation): number =>
+		pinnedConversationIds.includes(id) ? 0 : 1
+
+	function matchesFilter({ id, type }: Conversation): boolean {
+		if (filter === 'unread') return (counts[id]?.count ?? 0) > 0
+		return filter === 'all' || filter === type
+	}
+
+	const matches = items
+		.filter(
+			conversation => getActivityTime(conversation) > 0 || draftIds.includes(conversation.id)
+		)
+		.filter(conversation => matchesFilter(conversation) && matchesName(conversation))
+		.sort(
+			(first, second) =>
+				getPinRank(first) - getPinRank(second) ||
+				getActivityTime(second) - getActivityTime(first)
+		)
+
+	const shouldLoadMore = matches.length < MIN_SCROLLABLE_ROW_COUNT && !isOffline
+	useEffect(() => {
+		if (shouldLoadMore && nextPageCursor) void conversations.loadMore()
+	}, [conversations, shouldLoadMore, nextPageCursor])
+
+	const hasNoData = !isSynced && items.length === 0
+	return {
+		items: matches,
+		isLoading: hasNoData,
+		isLoadingMore,
+		error:
+			hasNoData && isOffline
+				? new ApiError('offline', 'No conversation list is cached')
+				: error,
+		updatedAt: 0,
+		loadMore: conversations.loadMore,
+		refresh: async () => conversations.restartListener()
+	}
+}

@@ -1,0 +1,155 @@
+import {
+	type Query,
+	type QueryDocumentSnapshot,
+	type QuerySnapshot,
+	documentId,
+	getDocsFromServer,
+	limit,
+	onSnapshot,
+	orderBy,
+	query,
+	startAfter
+} from 'firebase/firestore'
+import { type StoreApi, createStore } from 'zustand/vanilla'
+
+import { type ApiError, toApiError } from '@core/api/api-error'
+import { applyTimeout } from '@core/async/timers'
+import type { SortPosition } from '@core/messaging/sort-position'
+
+import type { ValueObserver } from '../firestore/listeners'
+import { maintainListener } from '../firestore/live-value'
+import {
+	type LoadedRange,
+	type RangePage,
+	mergeNewestPage,
+	mergeOlderPage,
+	upsertItem
+} from './loaded-range'
+
+export interface LivePagesState<Item> extends LoadedRange<Item> {
+	/** False until the server's first snapshot. */
+	isSynced: boolean
+	isLoadingMore: boolean
+	error: ApiError | null
+	/** This device's writes that the listener has not yet seen committed. They are not in `items`. */
+	pendingIds: string[]
+}
+
+export interface LivePages<Item> {
+	store: StoreApi<LivePagesState<Item>>
+	loadMore(): Promise<void>
+	/** Reads the newest page again, without waiting for the backoff after a failure. */
+	restartListener(): void
+	/** Adds or replaces an item that arrived by another route. */
+	putItem(item: Item): void
+	removeItem(id: string): void
+}
+
+interface LivePagesOptions<Item> {
+	filteredQuery: Query
+	timeField: string
+	/** Converts a `SortPosition.time` to the stored type of `timeField`. */
+	toStoredTime(time: number): unknown
+	toItem(snapshot: QueryDocumentSnapshot): Item
+	getPosition(item: Item): SortPosition
+	pageSize: number
+	signal: AbortSignal
+}
+
+const LISTEN_OPTIONS = { includeMetadataChanges: true }
+
+/** A list, newest first, whose first page is live and whose older pages are read on demand. */
+export function watchLivePages<Item extends { id: string }>(
+	options: LivePagesOptions<Item>
+): LivePages<Item> {
+	const { getPosition, pageSize, toItem } = options
+	const pageQuery = query(
+		options.filteredQuery,
+		orderBy(options.timeField, 'desc'),
+		orderBy(documentId(), 'desc'),
+		limit(pageSize)
+	)
+	const store = createStore<LivePagesState<Item>>(() => ({
+		items: [],
+		newestPosition: null,
+		nextPageCursor: null,
+		isSynced: false,
+		isLoadingMore: false,
+		error: null,
+		pendingIds: []
+	}))
+
+	let listenerController = new AbortController()
+
+	function observeNewestPage(
+		observer: ValueObserver<RangePage<Item> & { pendingIds: string[] }>
+	): () => void {
+		// Only changed documents are converted, and the others keep their identity.
+		const committedItems = new Map<string, Item>()
+
+		function handleSnapshot(snapshot: QuerySnapshot): void {
+			for (const { type, doc } of snapshot.docChanges(LISTEN_OPTIONS)) {
+				if (type === 'removed' || doc.metadata.hasPendingWrites)
+					committedItems.delete(doc.id)
+				else committedItems.set(doc.id, toItem(doc))
+			}
+			const ids = snapshot.docs.map(({ id }) => id)
+			const pendingIds = ids.filter(id => !committedItems.has(id))
+			if (snapshot.metadata.fromCache) return store.setState({ pendingIds })
+
+			const items = ids.flatMap(id => committedItems.get(id) ?? [])
+			observer.onValue({ items, isFull: ids.length === pageSize, pendingIds })
+		}
+		return onSnapshot(pageQuery, LISTEN_OPTIONS, handleSnapshot, observer.onError)
+	}
+
+	async function loadMore(): Promise<void> {
+		const { nextPageCursor: cursor, isLoadingMore } = store.getState()
+		if (cursor === null || isLoadingMore) return
+
+		store.setState({ isLoadingMore: true, error: null })
+		try {
+			const { docs } = await applyTimeout(
+				getDocsFromServer(
+					query(pageQuery, startAfter(options.toStoredTime(cursor.time), cursor.id))
+				)
+			)
+			const page = { items: docs.map(toItem), isFull: docs.length === pageSize }
+			store.setState(range => ({
+				...mergeOlderPage(range, cursor, page, getPosition),
+				isLoadingMore: false
+			}))
+		} catch (error) {
+			store.setState({ isLoadingMore: false, error: toApiError(error) })
+		}
+	}
+
+	function restartListener(): void {
+		listenerController.abort()
+		if (options.signal.aborted) return
+		listenerController = new AbortController()
+		maintainListener(listenerController.signal, observeNewestPage, {
+			onValue: page =>
+				store.setState(range => ({
+					...mergeNewestPage(range, page, getPosition),
+					pendingIds: page.pendingIds,
+					isSynced: true,
+					error: null
+				})),
+			onError: error => store.setState({ error: toApiError(error) })
+		})
+	}
+
+	restartListener()
+	options.signal.addEventListener('abort', () => listenerController.abort())
+
+	return {
+		store,
+		loadMore,
+		restartListener,
+		putItem: item =>
+			store.setState(({ items }) => ({ items: upsertItem(items, item, getPosition) })),
+		removeItem: id =>
+			store.setState(({ items }) => ({ items: items.filter(item => item.id !== id) }))
+	}
+}

@@ -1,0 +1,109 @@
+import { type StoreApi, createStore } from 'zustand/vanilla'
+
+import { toApiError } from '@core/api/api-error'
+
+import { assertNetworkConnected } from '../connection/connection.service'
+import { retryWithBackoff } from '../connection/retry-with-backoff'
+import { discardStagedUpload, uploadStagedFile } from '../media/upload.service'
+import type { Session } from '../session/session'
+import {
+	type OutboxEntry,
+	readOutboxEntries,
+	removeOutboxEntry,
+	writeOutboxEntry
+} from './outbox-entry'
+
+export type OutgoingMessage = Omit<OutboxEntry, 'sequenceNumber' | 'createdAt' | 'failure'>
+
+export interface Outbox {
+	/** Unsent entries, oldest first. */
+	store: StoreApi<{ entries: OutboxEntry[] }>
+	/** The uploaded fraction of each image, by entry id. */
+	uploadProgress: StoreApi<Partial<Record<string, number>>>
+	/** Resolves once the message is on disk. Passing a failed entry moves it to the end of the queue. */
+	enqueueMessage(message: OutgoingMessage): Promise<void>
+	discardEntry(entry: OutboxEntry): Promise<void>
+}
+
+/** `deliverEntry` makes one attempt, and must succeed without effect for an entry that was already delivered. */
+export async function openOutbox(
+	session: Session,
+	deliverEntry: (entry: OutboxEntry) => Promise<void>
+): Promise<Outbox> {
+	const { connection, signal, storage } = session
+	const storedEntries = await readOutboxEntries(storage)
+	const store = createStore(() => ({ entries: storedEntries }))
+	const uploadProgress: Outbox['uploadProgress'] = createStore(() => ({}))
+	const startedEntries = new WeakSet<OutboxEntry>()
+	let lastSequenceNumber = storedEntries.at(-1)?.sequenceNumber ?? 0
+
+	function listOtherEntries(entryId: string): OutboxEntry[] {
+		return store.getState().entries.filter(({ id }) => id !== entryId)
+	}
+
+	async function discardEntry({ id, upload }: OutboxEntry): Promise<void> {
+		store.setState({ entries: listOtherEntries(id) })
+		await removeOutboxEntry(storage, id)
+		if (upload) await discardStagedUpload(session, upload)
+	}
+
+	function failEntry(entry: OutboxEntry, error: unknown): Promise<void> {
+		const { code, parameters } = toApiError(error)
+		const failedEntry = { ...entry, failure: { code, parameters } }
+		store.setState(({ entries }) => ({
+			entries: entries.map(other => (other === entry ? failedEntry : other))
+		}))
+		return writeOutboxEntry(storage, failedEntry)
+	}
+
+	async function attemptDelivery(entry: OutboxEntry): Promise<void> {
+		assertNetworkConnected(connection)
+		if (entry.upload) {
+			await uploadStagedFile(session, entry.upload, {
+				signal,
+				onProgress: fraction => uploadProgress.setState({ [entry.id]: fraction })
+			})
+		}
+		await deliverEntry(entry)
+	}
+
+	function runEntry(entry: OutboxEntry): void {
+		startedEntries.add(entry)
+		retryWithBackoff(() => attemptDelivery(entry), session)
+			.then(
+				() => (signal.aborted ? undefined : discardEntry(entry)),
+				error => (signal.aborted ? undefined : failEntry(entry, error))
+			)
+			// The entry is then still queued on disk, and the next start settles it.
+			.catch(error => console.warn(`Saving the outcome of entryId=${entry.id} failed`, error))
+	}
+
+	/** An entry starts when no earlier one is queued for any of its conversations. */
+	function startReadyEntries(): void {
+		const busyConversationIds = new Set<string>()
+		for (const entry of store.getState().entries.filter(({ failure }) => failure === null)) {
+			const isReady = entry.conversationIds.every(id => !busyConversationIds.has(id))
+			if (isReady && !startedEntries.has(entry) && !signal.aborted) runEntry(entry)
+			entry.conversationIds.forEach(id => busyConversationIds.add(id))
+		}
+	}
+
+	store.subscribe(startReadyEntries)
+	startReadyEntries()
+
+	return {
+		store,
+		uploadProgress,
+		discardEntry,
+		async enqueueMessage(message) {
+			const entry = {
+				...message,
+				sequenceNumber: ++lastSequenceNumber,
+				createdAt: Date.now(),
+				failure: null
+			}
+			await writeOutboxEntry(storage, entry)
+			store.setState({ entries: [...listOtherEntries(entry.id), entry] })
+		}
+	}
+}
