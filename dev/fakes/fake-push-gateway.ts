@@ -7,6 +7,8 @@ import { observePushes } from '@/libs/firebase/notification-listener'
 export interface FakePushGateway extends PushGateway {
 	/** Every push that reached a listener, oldest first. */
 	receivedPushes: PushPayload[]
+	/** What the notification area shows, oldest first. */
+	presentedNotifications: { payload: PushPayload; title: string }[]
 	/** True from a granted `register` until `unregister`. */
 	isRegistered(): boolean
 	setPermissionGranted(isGranted: boolean): void
@@ -18,6 +20,7 @@ export interface FakePushGateway extends PushGateway {
 /** Delivers the server's pushes as the Expo gateway does, without showing a notification. */
 export function createFakePushGateway(firebase: FirebaseClients): FakePushGateway {
 	const receivedPushes: PushPayload[] = []
+	const presentedNotifications: FakePushGateway['presentedNotifications'] = []
 	const receiveListeners = new Set<PushListener>()
 	const openListeners = new Set<PushListener>()
 	let launchPayload: PushPayload | null = null
@@ -37,6 +40,7 @@ export function createFakePushGateway(firebase: FirebaseClients): FakePushGatewa
 
 	return {
 		receivedPushes,
+		presentedNotifications,
 		emitReceive,
 		emitOpen,
 		isRegistered: () => isRegistered,
@@ -49,6 +53,10 @@ export function createFakePushGateway(firebase: FirebaseClients): FakePushGatewa
 		},
 		async unregister() {
 			isRegistered = false
+			presentedNotifications.length = 0
+		},
+		async presentNotification(payload, title) {
+			presentedNotifications.push({ payload, title })
 		},
 		onReceive(listener) {
 			if (receiveListeners.size === 0) stopObserving = observePushes(firebase, emitReceive)

@@ -1,0 +1,71 @@
+const androidPreset = require('jest-expo/android/jest-preset')
+const iosPreset = require('jest-expo/ios/jest-preset')
+
+// Keeps Node's `fetch`: under Jest, Expo's own is a stub that sends nothing.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1'
+
+const SETUP_DIRECTORY = '<rootDir>/tests/support/jest'
+
+/** Name prefixes of the packages that ship ES modules, TypeScript, JSX or Flow. */
+const TRANSFORMED_PACKAGES = [
+	'@?expo',
+	'@?firebase/',
+	'@?react-native',
+	'@exodus/bytes',
+	'@react-navigation',
+	'@shopify/flash-list',
+	'encoding-sniffer',
+	'lucide-react-native',
+	'request-filtering-agent',
+	'standard-navigation'
+]
+
+function defineNodeProject(displayName, roots) {
+	return {
+		displayName,
+		roots,
+		testMatch: ['**/*.spec.ts'],
+		resolver: `${SETUP_DIRECTORY}/resolver.js`,
+		moduleNameMapper: {
+			'\\.(css|otf|png)$': `${SETUP_DIRECTORY}/asset-stub.js`,
+			'^@/(.*)$': '<rootDir>/app/$1',
+			'^@(admin|functions)/(.*)$': '<rootDir>/$1/src/$2',
+			'^@(core|dev|tests)/(.*)$': '<rootDir>/$1/$2'
+		},
+		transform: { '\\.m?[jt]sx?$': `${SETUP_DIRECTORY}/transformer.js` },
+		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+		setupFilesAfterEnv: [
+			`${SETUP_DIRECTORY}/setup.ts`,
+			`${SETUP_DIRECTORY}/setup-firestore-transport.ts`
+		],
+		// A global lookup is slow in Jest's sandbox, and tweetnacl makes these in its inner loops.
+		sandboxInjectedGlobals: ['Math', 'Float64Array']
+	}
+}
+
+function definePhoneProject(displayName, roots, preset) {
+	const project = defineNodeProject(displayName, roots)
+	return {
+		...project,
+		testMatch: ['**/*.spec.tsx'],
+		testEnvironment: preset.testEnvironment,
+		haste: preset.haste,
+		moduleFileExtensions: preset.moduleFileExtensions,
+		setupFiles: [...preset.setupFiles, `${SETUP_DIRECTORY}/native-module-mocks.ts`],
+		setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-rendering.ts`, ...project.setupFilesAfterEnv]
+	}
+}
+
+module.exports = {
+	testTimeout: 90_000,
+	// Tests against the emulators mostly wait, so no core is reserved for the parent process.
+	maxWorkers: '100%',
+	workerIdleMemoryLimit: '1GB',
+	projects: [
+		defineNodeProject('unit', ['admin', 'app', 'core', 'dev', 'functions', 'scripts']),
+		definePhoneProject('components', ['app'], iosPreset),
+		definePhoneProject('components-android', ['app'], androidPreset),
+		defineNodeProject('server', ['tests/functions', 'tests/rules', 'tests/services']),
+		definePhoneProject('acceptance', ['tests/acceptance'], iosPreset)
+	]
+}

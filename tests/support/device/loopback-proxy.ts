@@ -1,0 +1,79 @@
+import { once } from 'node:events'
+import { type AddressInfo, type Socket, connect, createServer } from 'node:net'
+
+import { LOOPBACK_HOST } from '@dev/ports'
+
+import { registerCleanup } from '../cleanup'
+
+export interface LoopbackProxy {
+	port: number
+	/** Closes the open connections once. New ones succeed. */
+	dropConnections(): void
+	/** Closes the open connections and every new one. */
+	refuseConnections(): void
+	/**
+	 * Forwards requests, and closes a connection in place of delivering its response. It starts with
+	 * the first request that matches `requestPattern`, so that a handshake before it can finish.
+	 */
+	loseResponses(requestPattern?: RegExp): void
+	/** Ends `refuseConnections` and `loseResponses`. */
+	restoreConnections(): void
+}
+
+/** A TCP proxy between one device and the emulator on `targetPort`. */
+export async function startLoopbackProxy(targetPort: number): Promise<LoopbackProxy> {
+	const clientSockets = new Set<Socket>()
+	let isRefusing = false
+	let isLosingResponses = false
+	let lossPattern: RegExp | null = null
+
+	function forwardConnection(client: Socket) {
+		const target = connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true })
+		clientSockets.add(client)
+
+		client.on('data', chunk => {
+			if (lossPattern?.test(chunk.toString())) isLosingResponses = true
+			target.write(chunk)
+		})
+		client.on('error', () => client.destroy())
+		client.on('close', () => {
+			clientSockets.delete(client)
+			target.destroySoon()
+		})
+		target.on('data', chunk =>
+			isLosingResponses ? client.resetAndDestroy() : client.write(chunk)
+		)
+		target.on('error', () => client.destroy())
+		target.on('close', () => client.end())
+	}
+
+	function dropConnections() {
+		for (const socket of clientSockets) socket.resetAndDestroy()
+	}
+
+	const server = createServer({ noDelay: true }, client =>
+		isRefusing ? client.resetAndDestroy() : forwardConnection(client)
+	)
+	await once(server.listen(0, LOOPBACK_HOST), 'listening')
+	registerCleanup(() => {
+		server.close()
+		dropConnections()
+	})
+
+	return {
+		port: (server.address() as AddressInfo).port,
+		dropConnections,
+		refuseConnections() {
+			isRefusing = true
+			dropConnections()
+		},
+		loseResponses(requestPattern = /./) {
+			lossPattern = requestPattern
+		},
+		restoreConnections() {
+			isRefusing = false
+			isLosingResponses = false
+			lossPattern = null
+		}
+	}
+}

@@ -1,0 +1,2 @@
+// Metro resolves an asset to a numeric id.
+module.exports = 1

@@ -1,0 +1,30 @@
+import { setTimeout as waitForDelay } from 'node:timers/promises'
+
+/** Only a failing test waits this long, so it allows for a loaded machine and a cold function. */
+export const WAIT_TIMEOUT_MS = 30_000
+
+const POLL_INTERVAL_MS = 20
+
+/**
+ * Polls until `checkCondition` neither throws nor returns false or null, and returns its result.
+ * A callback that only asserts returns undefined, which counts as met.
+ */
+export async function waitUntil<Result>(
+	checkCondition: () => Result | false | null | Promise<Result | false | null>,
+	timeoutMs = WAIT_TIMEOUT_MS
+): Promise<Result> {
+	// Created here, so that its stack names the caller.
+	const timeoutError = new Error(`Not met within timeoutMs=${timeoutMs}: ${checkCondition}`)
+	const deadline = Date.now() + timeoutMs
+
+	for (;;) {
+		try {
+			const result = await checkCondition()
+			if (result === false || result === null) throw timeoutError
+			return result
+		} catch (error) {
+			if (Date.now() >= deadline) throw error
+		}
+		await waitForDelay(POLL_INTERVAL_MS)
+	}
+}
