@@ -4,6 +4,7 @@ import type { KeyStore } from './device/key-store'
 import type { KeyValueStore } from './device/key-value-store'
 import type { NetworkMonitor } from './device/network-monitor'
 import type { PushGateway } from './device/push-gateway'
+import type { ScreenCapture } from './device/screen-capture'
 import type { FirebaseClients } from './firebase/firebase-clients'
 
 /** Everything outside the app's own code. Each entry point builds one and hands it to `App`. */
@@ -15,6 +16,7 @@ export interface AppDependencies {
 	keyValueStore: KeyValueStore
 	networkMonitor: NetworkMonitor
 	pushGateway: PushGateway
+	screenCapture: ScreenCapture
 	/** The operator's support address. */
 	contactEmail: string
 }

@@ -7,6 +7,7 @@ import { expoCipher } from './device/expo-cipher'
 import { expoFileStore } from './device/expo-file-store'
 import { expoKeyStore } from './device/expo-key-store'
 import { createExpoPushGateway } from './device/expo-push-gateway'
+import { expoScreenCapture } from './device/expo-screen-capture'
 import { createNetInfoMonitor } from './device/net-info-monitor'
 import type { FirebaseClients } from './firebase/firebase-clients'
 
@@ -25,6 +26,7 @@ export function createNativeDependencies(
 		keyValueStore: AsyncStorage,
 		networkMonitor: createNetInfoMonitor(),
 		pushGateway: createExpoPushGateway(firebase),
+		screenCapture: expoScreenCapture,
 		contactEmail
 	}
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 
 import { hasAccess } from '@core/account/access'
 
+import { AppLockGate } from '@/components/app-lock/AppLockGate'
 import { LaunchScreen } from '@/components/screens/account-status/LaunchScreen'
 import { StartFailedScreen } from '@/components/screens/account-status/StartFailedScreen'
 import { useInitialAccountQuery } from '@/hooks/account/useInitialAccountQuery'
@@ -20,9 +21,9 @@ const INITIAL_ROUTES: Record<AccountStage, RouteName> = {
 	unregistered: 'Registration',
 	pending: 'Pending',
 	suspended: 'Suspended',
-	deleting: 'Suspended',
+	deleting: 'DeletionPending',
 	member: 'Home',
-	staff: 'Suspended'
+	staff: 'Home'
 }
 
 const RIGHTS = ['moderator', 'recruiter'] as const
@@ -52,7 +53,9 @@ export function AccountGate(): ReactElement {
 
 	return (
 		<CurrentUserContext value={user}>
-			{stage === 'member' ? <DeviceKeyGate>{navigator}</DeviceKeyGate> : navigator}
+			<AppLockGate>
+				{stage === 'member' ? <DeviceKeyGate>{navigator}</DeviceKeyGate> : navigator}
+			</AppLockGate>
 		</CurrentUserContext>
 	)
 }

@@ -1,10 +1,33 @@
 import { accountErrors } from '../account/account.errors'
+import { communityErrors } from '../community/community.errors'
+import { deletionErrors } from '../deletion/deletion.errors'
+import { evaluationsErrors } from '../evaluations/evaluations.errors'
 import type { Language } from '../i18n/define-strings'
+import { jobsErrors } from '../jobs/jobs.errors'
 import { mediaErrors } from '../media/media.errors'
+import { membersErrors } from '../members/members.errors'
 import { messagingErrors } from '../messaging/messaging.errors'
+import { moderationErrors } from '../moderation/moderation.errors'
+import { newsErrors } from '../news/news.errors'
+import { pointsErrors } from '../points/points.errors'
+import { surveysErrors } from '../surveys/surveys.errors'
 import { commonErrors } from './common.errors'
 
-const DOMAIN_ERRORS = [commonErrors, accountErrors, mediaErrors, messagingErrors] as const
+const DOMAIN_ERRORS = [
+	commonErrors,
+	accountErrors,
+	mediaErrors,
+	messagingErrors,
+	communityErrors,
+	jobsErrors,
+	newsErrors,
+	evaluationsErrors,
+	surveysErrors,
+	pointsErrors,
+	deletionErrors,
+	membersErrors,
+	moderationErrors
+] as const
 
 type KeysOfEach<Union> = Union extends unknown ? keyof Union : never
 

@@ -3,7 +3,14 @@ import { z } from 'zod'
 /** The comment on each kind names the record that `targetId` identifies. */
 export const NOTIFICATION_KINDS = [
 	'message', // conversation
-	'credentialDecision' // credential
+	'comment', // post
+	'reply', // post
+	'postHidden', // post
+	'applicationStatus', // job posting
+	'newApplication', // job posting
+	'credentialDecision', // credential
+	'recruiterDecision', // user
+	'eventReminder' // event; scheduled by the device, never sent by the server
 ] as const
 
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number]

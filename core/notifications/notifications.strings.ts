@@ -11,7 +11,14 @@ export const notificationsStrings = defineStrings({
 		},
 		kinds: {
 			message: 'You have a new message',
-			credentialDecision: 'Your document has been reviewed'
+			comment: 'New comment on your post',
+			reply: 'New reply to your comment',
+			postHidden: 'Your post is hidden until a moderator reviews it',
+			applicationStatus: 'One of your applications has an update',
+			newApplication: 'Your posting has a new applicant',
+			credentialDecision: 'Your document has been reviewed',
+			recruiterDecision: 'Your recruiter request has been reviewed',
+			eventReminder: 'An event is coming up'
 		}
 	},
 	ko: {
@@ -24,7 +31,14 @@ export const notificationsStrings = defineStrings({
 		},
 		kinds: {
 			message: '새 메시지가 도착했어요',
-			credentialDecision: '서류 심사 결과가 나왔어요'
+			comment: '내 글에 댓글이 달렸어요',
+			reply: '내 댓글에 답글이 달렸어요',
+			postHidden: '내 글이 운영자 검토 전까지 숨겨졌어요',
+			applicationStatus: '지원 현황에 새 소식이 있어요',
+			newApplication: '내 공고에 새 지원자가 있어요',
+			credentialDecision: '서류 심사 결과가 나왔어요',
+			recruiterDecision: '채용 권한 심사 결과가 나왔어요',
+			eventReminder: '곧 시작하는 일정이 있어요'
 		}
 	}
 })

@@ -42,7 +42,7 @@ export const accountRoutes: RouteTable<AccountRouteParams> = {
 		component: LegalScreen,
 		audiences: ['signedOut', 'unregistered', 'pending', 'member', 'staff']
 	},
-	Home: { component: HomeTabs, audiences: ['member'] },
+	Home: { component: HomeTabs, audiences: ['member', 'staff'] },
 	Notifications: { component: NotificationsScreen, audiences: ['member', 'staff'] },
 	MemberProfile: { component: MemberProfileScreen, audiences: ['member'] }
 }

@@ -4,16 +4,15 @@ import type { User } from '@core/account/user'
 import { ApiError } from '@core/api/api-error'
 import type { ApiInput } from '@core/api/operations'
 import type { Credential, CredentialDecision } from '@core/credentials/credential'
-import type { Profile } from '@core/directory/profile'
 
 import { setVerifiedClaim } from '../account/auth-user'
-import { buildProfile } from '../directory/build-profile'
+import { readProfileDetails, writeProfile } from '../directory/profile-store'
 import { deleteUploads, releaseUploads } from '../media/upload-removal'
 import { appendAuditEntry } from '../moderation/audit-log'
 import { sendPush } from '../notifications/send-push'
 import { type LocalizedMail, sendUserMail } from '../notifications/send-user-mail'
 import type { RequestContext } from '../platform/context'
-import { findRecord, getRecord } from '../platform/documents'
+import { getRecord } from '../platform/documents'
 import { getCredentialImagePaths } from './credential-images'
 import { APPROVAL_MAIL, composeRejectionMail } from './decision-mail'
 
@@ -33,20 +32,6 @@ function getUserChanges(
 	if (decision === 'approved') return { name, role, specialty, school, verification: 'verified' }
 	// A member whose new credential is rejected stays verified under the previous one.
 	return user.verification === 'verified' ? {} : { verification: 'rejected' }
-}
-
-async function publishProfile(
-	{ firestore }: RequestContext,
-	transaction: Transaction,
-	user: User,
-	affiliation: string
-): Promise<void> {
-	const reference = firestore.doc(`profiles/${user.id}`)
-	const previousProfile = await findRecord<Profile>(reference, transaction)
-	transaction.set(
-		reference,
-		buildProfile(user, { biography: '', photoPath: null, ...previousProfile, affiliation })
-	)
 }
 
 /** Resolves to null when the caller has already made the same decision, as after a lost response. */
@@ -72,11 +57,12 @@ async function commitDecision(
 	if (decision === 'approved') {
 		// The claim grants nothing without the record, so setting it first is safe if the commit fails.
 		await setVerifiedClaim(context, user.id, true)
-		await publishProfile(
-			context,
+		const details = await readProfileDetails(firestore, transaction, user.id)
+		writeProfile(
+			firestore,
 			transaction,
 			{ ...user, ...userChanges },
-			credential.affiliation
+			{ ...details, affiliation: credential.affiliation }
 		)
 	}
 

@@ -27,6 +27,7 @@ export interface MediaStore {
 	): Promise<{ url: string; headers: Record<string, string> }>
 	createDownloadUrl(path: string): Promise<string>
 	hasObject(path: string): Promise<boolean>
+	readObject(path: string): Promise<Uint8Array>
 	copyObject(sourcePath: string, destinationPath: string): Promise<void>
 	/** Succeeds when the object is already absent. */
 	deleteObject(path: string): Promise<void>

@@ -1,10 +1,12 @@
 import {
+	type DocumentData,
 	type DocumentReference,
 	FieldPath,
 	type Firestore,
 	type Query,
 	type QueryDocumentSnapshot,
-	type Transaction
+	type Transaction,
+	type UpdateData
 } from 'firebase-admin/firestore'
 
 import { ApiError } from '@core/api/api-error'
@@ -90,6 +92,14 @@ export function deleteMatches(query: Query): Promise<void> {
 	return processInBatches(query, snapshots => {
 		const batch = query.firestore.batch()
 		for (const snapshot of snapshots) batch.delete(snapshot.ref)
+		return batch.commit()
+	})
+}
+
+export function updateMatches(query: Query, changes: UpdateData<DocumentData>): Promise<void> {
+	return processInBatches(query, snapshots => {
+		const batch = query.firestore.batch()
+		for (const snapshot of snapshots) batch.update(snapshot.ref, changes)
 		return batch.commit()
 	})
 }

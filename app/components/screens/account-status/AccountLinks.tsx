@@ -21,10 +21,15 @@ export function AccountLinks(): ReactElement {
 			{hasModeratorRights(user) && (
 				<TextButton
 					label={t('moderatorTools')}
-					onPress={() => navigation.navigate('CredentialQueue')}
+					onPress={() => navigation.navigate('Moderation')}
 				/>
 			)}
 			<TextButton label={t('signOut')} tone='muted' onPress={signOut} />
+			<TextButton
+				label={t('deleteAccount')}
+				tone='muted'
+				onPress={() => navigation.navigate('DeleteAccount')}
+			/>
 		</View>
 	)
 }

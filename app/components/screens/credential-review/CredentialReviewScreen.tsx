@@ -3,13 +3,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { QueryView, Screen, ScreenHeader, ScrollBody } from '@/components/layout'
+import { ReviewPhotos } from '@/components/moderation/ReviewPhotos'
 import { Notice } from '@/components/ui'
 import { useCredentialReviewQuery } from '@/hooks/credentials/useCredentialQueries'
 import type { ScreenProps } from '@/navigation/route-table'
 
 import { CredentialFacts } from './CredentialFacts'
 import { DecisionFooter } from './DecisionFooter'
-import { ReviewPhotos } from './ReviewPhotos'
 
 export function CredentialReviewScreen({
 	route

@@ -7,7 +7,7 @@ import type { Credential } from '@core/credentials/credential'
 import { ScreenFooter } from '@/components/layout'
 import { ReasonSheet } from '@/components/moderation/ReasonSheet'
 import { Button } from '@/components/ui'
-import { useDecideCredential } from '@/hooks/credentials/useCredentialQueries'
+import { useModerationApi } from '@/hooks/moderation/useModerationQueries'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useToast } from '@/hooks/useToast'
@@ -21,7 +21,7 @@ export function DecisionFooter({
 	const { showSuccess } = useToast()
 	const navigation = useAppNavigation()
 	const confirm = useConfirm()
-	const decideCredential = useDecideCredential(id)
+	const callApi = useModerationApi()
 	const [isRejecting, setIsRejecting] = useState(false)
 
 	function leaveReview(message: string): void {
@@ -36,12 +36,12 @@ export function DecisionFooter({
 			confirmLabel: t('review.approve')
 		})
 		if (!isConfirmed) return
-		await decideCredential(null)
+		await callApi('approveCredential', { credentialId: id })
 		leaveReview(t('review.approved', { name }))
 	}
 
 	async function rejectCredential(reason: string): Promise<void> {
-		await decideCredential(reason)
+		await callApi('rejectCredential', { credentialId: id, reason })
 		leaveReview(t('review.rejected', { name }))
 	}
 

@@ -28,7 +28,7 @@ export function MoreScreen(): ReactElement {
 							icon={ShieldCheck}
 							tone='primary'
 							title={t('moderatorTools')}
-							onPress={() => navigation.navigate('CredentialQueue')}
+							onPress={() => navigation.navigate('Moderation')}
 						/>
 					</RowGroup>
 				)}

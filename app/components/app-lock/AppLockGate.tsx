@@ -1,0 +1,5 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+
+export function AppLockGate({ children }: PropsWithChildren): ReactElement {
+	return <>{children}</>
+}

@@ -1,0 +1,3 @@
+export function CommunityScreen(): null {
+	return null
+}

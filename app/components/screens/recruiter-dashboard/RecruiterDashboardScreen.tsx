@@ -1,0 +1,3 @@
+export function RecruiterDashboardScreen(): null {
+	return null
+}

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../route-table'
+
+export type CalendarRouteParams = {
+	EventDetail: { eventId: string }
+}
+
+export const calendarRoutes = {} as RouteTable<CalendarRouteParams>

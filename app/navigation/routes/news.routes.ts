@@ -1,0 +1,7 @@
+import type { RouteTable } from '../route-table'
+
+export type NewsRouteParams = {
+	News: undefined
+}
+
+export const newsRoutes = {} as RouteTable<NewsRouteParams>

@@ -1,0 +1,3 @@
+import type { DomainContract } from '../api/contract'
+
+export const evaluationsContract = {} satisfies DomainContract

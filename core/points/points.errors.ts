@@ -1,0 +1,3 @@
+import { defineStrings } from '../i18n/define-strings'
+
+export const pointsErrors = defineStrings({ en: {}, ko: {} })

@@ -1,0 +1,3 @@
+import type { ReportTargetHandler } from '../moderation/report-target'
+
+export const postingReportTarget = {} as ReportTargetHandler

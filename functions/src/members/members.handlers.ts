@@ -1,0 +1,5 @@
+import type { membersContract } from '@core/members/members.contract'
+
+import type { DomainHandlers } from '../platform/domain-request'
+
+export const membersHandlers: DomainHandlers<typeof membersContract> = {}

@@ -1,0 +1,3 @@
+import type { ScheduledJobs } from '../platform/scheduled-job'
+
+export const newsSchedules: ScheduledJobs = {}
