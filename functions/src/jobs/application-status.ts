@@ -1,0 +1,88 @@
+import { ApiError } from '@core/api/api-error'
+import type { ApiInput } from '@core/api/operations'
+import { toRecord } from '@core/api/page'
+import {
+	type Application,
+	type ApplicationKey,
+	type ApplicationParty,
+	type StatusChange,
+	getApplicationPath,
+	getNextStatuses
+} from '@core/jobs/application'
+
+import type { RequestContext } from '../platform/context'
+import { retryOnConflict } from '../platform/retry-on-conflict'
+import { createCountsBatch } from './applicant-counts'
+import { APPLICATION_STATUS_MAIL } from './jobs-mail'
+import { notifyUser } from './notify-user'
+
+const PARTY_ID_FIELDS = { applicant: 'applicantId', recruiter: 'recruiterId' } as const
+
+interface StatusRequest extends ApplicationKey, StatusChange {
+	/** The part that the caller plays in the application. */
+	party: ApplicationParty
+}
+
+/** Resolves to false when the change is already stored, as after a lost response. */
+async function commitStatusChange(
+	context: RequestContext,
+	request: StatusRequest
+): Promise<boolean> {
+	const { caller, firestore } = context
+	const { party, postingId, status, note } = request
+	const snapshot = await firestore.doc(getApplicationPath(request)).get()
+	if (snapshot.get(PARTY_ID_FIELDS[party]) !== caller.id)
+		throw new ApiError('not-found', `The caller is not the ${party} of id=${snapshot.id}`)
+
+	const { status: previousStatus, history, resumeSnapshot } = toRecord<Application>(snapshot)
+	if (previousStatus === status && history.at(-1)?.note === note) return false
+	if (!getNextStatuses(previousStatus, party).includes(status)) {
+		throw new ApiError(
+			'application-status-changed',
+			`The ${party} cannot change status=${previousStatus} to status=${status}`
+		)
+	}
+
+	const now = context.getTime()
+	const changes: Partial<Application> = {
+		status,
+		history: [...history, { status, note, changedAt: now }],
+		resumeSnapshot: status === 'withdrawn' ? null : resumeSnapshot,
+		updatedAt: now
+	}
+	await createCountsBatch(firestore, postingId, { [previousStatus]: -1, [status]: 1 })
+		.update(snapshot.ref, changes, { lastUpdateTime: snapshot.updateTime })
+		.commit()
+	return true
+}
+
+async function changeStatus(context: RequestContext, request: StatusRequest): Promise<void> {
+	const hasChanged = await retryOnConflict(() => commitStatusChange(context, request))
+	if (!hasChanged) return
+
+	await notifyUser(context, request.applicantId, {
+		kind: 'applicationStatus',
+		targetId: request.postingId,
+		mail: APPLICATION_STATUS_MAIL
+	})
+}
+
+export function setApplicationStatus(
+	context: RequestContext,
+	input: ApiInput<'setApplicationStatus'>
+): Promise<void> {
+	return changeStatus(context, { ...input, party: 'recruiter' })
+}
+
+export function withdrawApplication(
+	context: RequestContext,
+	{ postingId }: ApiInput<'withdrawApplication'>
+): Promise<void> {
+	return changeStatus(context, {
+		postingId,
+		applicantId: context.caller.id,
+		party: 'applicant',
+		status: 'withdrawn',
+		note: ''
+	})
+}
