@@ -1,4 +1,4 @@
-import { act, render, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
 import { View } from 'react-native'
 import { create } from 'zustand'
 
@@ -55,7 +55,14 @@ export function renderAppOnDevice(device: TestDevice) {
 
 	if (Object.keys(useAppsStore.getState()).length === 0) renderAppList()
 	start()
-	return { ...within(screen.getByTestId(appId)), device, start, stop, restart }
+	const queries = within(screen.getByTestId(appId))
+
+	/** Waits until the button can be pressed. */
+	async function pressButton(name: string | RegExp) {
+		fireEvent.press(await queries.findByRole('button', { name, busy: false, disabled: false }))
+	}
+
+	return { ...queries, device, pressButton, start, stop, restart }
 }
 
 /** Renders the app on a new device where `account` is signed in and has its device key. */

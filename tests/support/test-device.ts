@@ -10,6 +10,7 @@ import { getDeviceKeyName } from '@/libs/device/key-store'
 
 import { createEmulatorClients } from '@dev/emulator-clients'
 import type { FakePushGateway } from '@dev/fakes/fake-push-gateway'
+import { webCryptoCipher } from '@dev/fakes/web-crypto-cipher'
 import { LOOPBACK_HOST } from '@dev/ports'
 import { DEV_PROJECT_ID } from '@dev/project-id'
 
@@ -17,6 +18,7 @@ import type { TestAccount } from './accounts'
 import { registerCleanup } from './cleanup'
 import { type DeviceNetwork, startDeviceNetwork } from './device/device-network'
 import { createDeviceStorage, createFakeDependencies } from './device/fake-dependencies'
+import { waitUntil } from './wait-until'
 
 /** One phone. Its storage and its network outlive a restart of the app. */
 export interface TestDevice {
@@ -25,6 +27,7 @@ export interface TestDevice {
 	dependencies: AppDependencies & { pushGateway: FakePushGateway }
 	/** Aborts when the running process ends. */
 	signal: AbortSignal
+	storeDeviceKey(account: TestAccount): Promise<void>
 	/** Signs in as `account`, and stores its device key unless `hasDeviceKey` is false. */
 	signIn(account: TestAccount, options?: { hasDeviceKey: boolean }): Promise<void>
 	/** Ends the process and starts another, with the same storage and the persisted sign-in. */
@@ -39,6 +42,12 @@ export async function createTestDevice(): Promise<TestDevice> {
 	// Auth keeps its in-memory sign-in under the app's name, so the next process finds it.
 	const appName = createId()
 	let controller: AbortController
+	let pendingEncryptionCount = 0
+
+	function encryptBytes(plaintext: Uint8Array, key: Uint8Array) {
+		pendingEncryptionCount++
+		return webCryptoCipher.encryptBytes(plaintext, key).finally(() => pendingEncryptionCount--)
+	}
 
 	function startProcess() {
 		controller = new AbortController()
@@ -50,13 +59,18 @@ export async function createTestDevice(): Promise<TestDevice> {
 		})
 		return {
 			signal: controller.signal,
-			dependencies: createFakeDependencies(firebase, storage, network.monitor)
+			dependencies: {
+				...createFakeDependencies(firebase, storage, network.monitor),
+				cipher: { ...webCryptoCipher, encryptBytes }
+			}
 		}
 	}
 
 	async function stopProcess() {
 		const { auth } = device.dependencies.firebase
 		controller.abort()
+		// No user closes an app within the milliseconds that a cache write takes, but a test does.
+		await waitUntil(() => pendingEncryptionCount === 0)
 		await auth.authStateReady()
 		await deleteApp(auth.app)
 	}
@@ -64,23 +78,21 @@ export async function createTestDevice(): Promise<TestDevice> {
 	const device: TestDevice = {
 		...startProcess(),
 		network,
-		async signIn(
-			{ context, id, keyPair, publicKey, token },
-			{ hasDeviceKey } = { hasDeviceKey: true }
-		) {
+		storeDeviceKey: ({ id, keyPair }) =>
+			storage.keyStore.setSecret(getDeviceKeyName(id), encodeBase64(keyPair.secretKey)),
+		async signIn(account, { hasDeviceKey } = { hasDeviceKey: true }) {
+			const { context, id, publicKey, token } = account
 			const { projectId } = context.auth.app.options
 			if (projectId !== DEV_PROJECT_ID) {
 				throw new Error(
 					`The account has projectId=${projectId}; a device needs createSharedServerContext`
 				)
 			}
-			const { firebase, keyStore } = device.dependencies
-			if (hasDeviceKey && publicKey)
-				await keyStore.setSecret(getDeviceKeyName(id), encodeBase64(keyPair.secretKey))
+			if (hasDeviceKey && publicKey) await device.storeDeviceKey(account)
 			const customToken = await context.auth.createCustomToken(id, {
 				sessionNumber: token.sessionNumber
 			})
-			await signInWithCustomToken(firebase.auth, customToken)
+			await signInWithCustomToken(device.dependencies.firebase.auth, customToken)
 		},
 		async restart() {
 			await stopProcess()

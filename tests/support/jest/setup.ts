@@ -1,6 +1,10 @@
+import { setMaxListeners } from 'node:events'
 import { format } from 'node:util'
 
 import { countCleanups, runCleanups } from '../cleanup'
+
+// Node warns at 11 listeners, and each service of a session listens to its AbortSignal.
+setMaxListeners(100)
 
 const unexpectedLogs: string[] = []
 let suiteCleanupCount = 0
