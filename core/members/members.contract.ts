@@ -1,3 +1,12 @@
-import type { DomainContract } from '../api/contract'
+import { z } from 'zod'
 
-export const membersContract = {} satisfies DomainContract
+import type { DomainContract } from '../api/contract'
+import type { UserIdentity } from './member'
+
+export const membersContract = {
+	getCurrentModerator: {
+		access: 'moderator',
+		input: z.object({}),
+		output: z.custom<UserIdentity>()
+	}
+} satisfies DomainContract

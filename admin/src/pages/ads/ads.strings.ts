@@ -1,0 +1,3 @@
+import { defineStrings } from '@core/i18n/define-strings'
+
+export const consoleAdsStrings = defineStrings({ en: {}, ko: {} })

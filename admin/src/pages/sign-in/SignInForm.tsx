@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { type SentCode, sendSignInCode } from '@core/account/send-sign-in-code'
+import { requestCodeSchema } from '@core/account/sign-in.schema'
+
+import { Form, FormError, FormTextField, SubmitButton } from '@admin/components/ui'
+import { useConsoleServices, useLanguage, useZodForm } from '@admin/hooks'
+
+import { CodeForm } from './CodeForm'
+
+const emailFormSchema = requestCodeSchema.pick({ email: true })
+
+/** Asks for an address and then its code, and signs this tab in. */
+export function SignInForm({ title, message }: { title: string; message: string }): ReactElement {
+	const { t } = useTranslation('account')
+	const services = useConsoleServices()
+	const language = useLanguage()
+	const form = useZodForm(emailFormSchema, { defaultValues: { email: '' }, mode: 'onSubmit' })
+	const [sentCode, setSentCode] = useState<SentCode | null>(null)
+
+	async function sendCode({ email }: { email: string }): Promise<void> {
+		setSentCode(await sendSignInCode(services, { email, language }))
+	}
+
+	if (sentCode) {
+		return (
+			<CodeForm
+				key={sentCode.sentAt}
+				{...sentCode}
+				onResend={() => sendCode(sentCode)}
+				onChangeEmail={() => setSentCode(null)}
+			/>
+		)
+	}
+	return (
+		<Form form={form} onSubmit={sendCode}>
+			<div className='space-y-2'>
+				<h1 className='text-display font-bold'>{title}</h1>
+				<p className='text-secondary text-foreground-muted'>{message}</p>
+			</div>
+			<FormTextField
+				control={form.control}
+				name='email'
+				label={t('signIn.email')}
+				placeholder='name@example.com'
+				inputMode='email'
+				autoComplete='email'
+				autoFocus
+			/>
+			<FormError />
+			<SubmitButton size='lg' label={t('signIn.sendCode')} />
+		</Form>
+	)
+}

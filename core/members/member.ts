@@ -1,0 +1,3 @@
+import type { User } from '../account/user'
+
+export type UserIdentity = Pick<User, 'id' | 'name' | 'email'>
