@@ -1,6 +1,6 @@
 import Crop from 'lucide-react-native/icons/crop'
 import EyeOff from 'lucide-react-native/icons/eye-off'
-import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -98,7 +98,7 @@ export function EditStep({ image, purpose, editor, onBack }: EditStepProps): Rea
 						))}
 					</View>
 					<IconButton
-						icon={RotateCwSquare}
+						icon={RotateCw}
 						accessibilityLabel={t('editor.rotate')}
 						onPress={() => editor.applyEdit(rotateEdit(edit))}
 					/>
