@@ -7,6 +7,7 @@ import { resetToSeed } from '../backend/reset-to-seed'
 import { startScheduler } from '../backend/scheduler'
 import { startBackend } from '../backend/start-backend'
 import { startMetro } from '../frontends/app-server'
+import { startConsole } from '../frontends/console-server'
 import type { InboxMessage } from '../mail/inbox-message'
 import { findLanHost, getPublicHost } from '../network-host'
 import { getLoopbackUrl, getPorts } from '../ports'
@@ -20,8 +21,6 @@ function printMessage({ recipients, subject, code }: InboxMessage): void {
 }
 
 function printSummary(): void {
-	const origin = `http://${getPublicHost()}`
-	const ports = getPorts()
 	const accounts = Object.values(SEED_ACCOUNTS)
 	const emailWidth = Math.max(...accounts.map(({ email }) => email.length))
 	const logins = accounts.map(
@@ -33,7 +32,8 @@ Wardroom is running. Ctrl-C stops everything.
 
   Phone            npm run dev -- --lan, then scan the QR code with a development build
   Browser preview  ${getLoopbackUrl('metro')}
-  Mail inbox       ${origin}:${ports.inbox}
+  Web console      ${getLoopbackUrl('console')}
+  Mail inbox       http://${getPublicHost()}:${getPorts().inbox}
   Emulator log     ${getEmulatorLogPath()}
 
 Test logins (each sign-in code appears here and in the inbox):
@@ -52,6 +52,7 @@ runWithServices(async services => {
 	services.add(await watchDevFunctions())
 	services.add(startScheduler())
 
+	startConsole(services)
 	const metro = startMetro(services)
 	waitUntilServing(`${getLoopbackUrl('metro')}/status`).then(printSummary)
 	// Metro reads Ctrl-C from the raw terminal, so its exit is what ends this command.

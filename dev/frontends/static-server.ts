@@ -1,8 +1,13 @@
+import type { StdioOptions } from 'node:child_process'
+
 import { LOOPBACK_HOST, type PortName, getLoopbackUrl, getPorts } from '../ports'
 import { startProcess } from '../runner/child-process'
 import { requireFreePorts } from '../runner/prerequisites'
 import type { ServiceGroup } from '../runner/service-group'
 import { waitUntilServing } from '../runner/wait-until-serving'
+
+/** Vite exits when its standard input ends, so it gets a pipe that stays open. */
+export const VITE_STDIO: StdioOptions = ['pipe', 'ignore', 'inherit']
 
 /** Serves a single-page app: an unknown path gets index.html. */
 export async function serveDirectory(
@@ -20,8 +25,7 @@ export async function serveDirectory(
 			`--host=${LOOPBACK_HOST}`,
 			`--port=${getPorts()[portName]}`
 		],
-		// Vite exits when its standard input ends, so it gets a pipe that stays open.
-		{ stdio: ['pipe', 'ignore', 'inherit'] }
+		{ stdio: VITE_STDIO }
 	)
 	await waitUntilServing(getLoopbackUrl(portName))
 }

@@ -1,0 +1,14 @@
+import { runProcess, startProcess } from '../runner/child-process'
+import type { ServiceGroup } from '../runner/service-group'
+import { VITE_STDIO, serveDirectory } from './static-server'
+
+const VITE_FLAGS = ['--config=dev/console/vite.config.ts', '--logLevel=error']
+
+export function startConsole(services: ServiceGroup): void {
+	startProcess(services, ['vite', ...VITE_FLAGS], { stdio: VITE_STDIO })
+}
+
+export async function serveConsoleBuild(services: ServiceGroup): Promise<void> {
+	await runProcess(services, ['vite', 'build', ...VITE_FLAGS])
+	await serveDirectory(services, 'dev/console/dist', 'console')
+}
