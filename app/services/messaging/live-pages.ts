@@ -31,8 +31,6 @@ export interface LivePagesState<Item> extends LoadedRange<Item> {
 	isSynced: boolean
 	isLoadingMore: boolean
 	error: ApiError | null
-	/** This device's writes that the listener has not yet seen committed. They are not in `items`. */
-	pendingIds: string[]
 }
 
 export interface LivePages<Item> {
@@ -56,8 +54,6 @@ interface LivePagesOptions<Item> {
 	signal: AbortSignal
 }
 
-const LISTEN_OPTIONS = { includeMetadataChanges: true }
-
 /** A list, newest first, whose first page is live and whose older pages are read on demand. */
 export function watchLivePages<Item extends { id: string }>(
 	options: LivePagesOptions<Item>
@@ -75,32 +71,31 @@ export function watchLivePages<Item extends { id: string }>(
 		nextPageCursor: null,
 		isSynced: false,
 		isLoadingMore: false,
-		error: null,
-		pendingIds: []
+		error: null
 	}))
 
 	let listenerController = new AbortController()
 
-	function observeNewestPage(
-		observer: ValueObserver<RangePage<Item> & { pendingIds: string[] }>
-	): () => void {
+	function observeNewestPage(observer: ValueObserver<RangePage<Item>>): () => void {
 		// Only changed documents are converted, and the others keep their identity.
-		const committedItems = new Map<string, Item>()
+		const itemsById = new Map<string, Item>()
 
 		function handleSnapshot(snapshot: QuerySnapshot): void {
-			for (const { type, doc } of snapshot.docChanges(LISTEN_OPTIONS)) {
-				if (type === 'removed' || doc.metadata.hasPendingWrites)
-					committedItems.delete(doc.id)
-				else committedItems.set(doc.id, toItem(doc))
+			for (const { type, doc } of snapshot.docChanges()) {
+				if (type === 'removed') itemsById.delete(doc.id)
+				else itemsById.set(doc.id, toItem(doc))
 			}
-			const ids = snapshot.docs.map(({ id }) => id)
-			const pendingIds = ids.filter(id => !committedItems.has(id))
-			if (snapshot.metadata.fromCache) return store.setState({ pendingIds })
+			if (snapshot.metadata.fromCache) return
 
-			const items = ids.flatMap(id => committedItems.get(id) ?? [])
-			observer.onValue({ items, isFull: ids.length === pageSize, pendingIds })
+			const items = snapshot.docs.flatMap(({ id }) => itemsById.get(id) ?? [])
+			observer.onValue({ items, isFull: items.length === pageSize })
 		}
-		return onSnapshot(pageQuery, LISTEN_OPTIONS, handleSnapshot, observer.onError)
+		return onSnapshot(
+			pageQuery,
+			{ includeMetadataChanges: true },
+			handleSnapshot,
+			observer.onError
+		)
 	}
 
 	async function loadMore(): Promise<void> {
@@ -132,7 +127,7 @@ export function watchLivePages<Item extends { id: string }>(
 			onValue: page =>
 				store.setState(range => ({
 					...mergeNewestPage(range, page, getPosition),
-					pendingIds: page.pendingIds,
+
 					isSynced: true,
 					error: null
 				})),

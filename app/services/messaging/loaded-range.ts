@@ -49,7 +49,10 @@ export function mergeNewestPage<Item extends { id: string }>(
 ): LoadedRange<Item> {
 	const { newestPosition, nextPageCursor } = range
 	const pageEnd = getPageEnd(page, getPosition)
+	// A retried write hides its row from the listener for a moment, so a short page does not prove
+	// that the list ends there once the page is full again.
 	const endsInsideRange =
+		range.items.length >= page.items.length &&
 		pageEnd !== null &&
 		newestPosition !== null &&
 		!isAfter(pageEnd, newestPosition) &&

@@ -15,9 +15,17 @@ import {
 
 export type OutgoingMessage = Omit<OutboxEntry, 'sequenceNumber' | 'createdAt' | 'failure'>
 
-export interface Outbox {
+const DELIVERED_ENTRY_LIFETIME_MS = 5000
+
+interface OutboxState {
 	/** Unsent entries, oldest first. */
-	store: StoreApi<{ entries: OutboxEntry[] }>
+	entries: OutboxEntry[]
+	/** A write is acknowledged before a listener has its row. A timeline shows these in between. */
+	deliveredEntries: OutboxEntry[]
+}
+
+export interface Outbox {
+	store: StoreApi<OutboxState>
 	/** The uploaded fraction of each image, by entry id. */
 	uploadProgress: StoreApi<Partial<Record<string, number>>>
 	/** Resolves once the message is on disk. Passing a failed entry moves it to the end of the queue. */
@@ -32,19 +40,32 @@ export async function openOutbox(
 ): Promise<Outbox> {
 	const { connection, signal, storage } = session
 	const storedEntries = await readOutboxEntries(storage)
-	const store = createStore(() => ({ entries: storedEntries }))
+	const store = createStore<OutboxState>(() => ({ entries: storedEntries, deliveredEntries: [] }))
 	const uploadProgress: Outbox['uploadProgress'] = createStore(() => ({}))
 	const startedEntries = new WeakSet<OutboxEntry>()
 	let lastSequenceNumber = storedEntries.at(-1)?.sequenceNumber ?? 0
+	let deliveredEntriesTimer: ReturnType<typeof setTimeout> | undefined
 
 	function listOtherEntries(entryId: string): OutboxEntry[] {
 		return store.getState().entries.filter(({ id }) => id !== entryId)
 	}
 
-	async function discardEntry({ id, upload }: OutboxEntry): Promise<void> {
-		store.setState({ entries: listOtherEntries(id) })
+	async function eraseEntry({ id, upload }: OutboxEntry): Promise<void> {
 		await removeOutboxEntry(storage, id)
 		if (upload) await discardStagedUpload(session, upload)
+	}
+
+	function completeEntry(entry: OutboxEntry): Promise<void> {
+		clearTimeout(deliveredEntriesTimer)
+		deliveredEntriesTimer = setTimeout(
+			() => store.setState({ deliveredEntries: [] }),
+			DELIVERED_ENTRY_LIFETIME_MS
+		)
+		store.setState(({ deliveredEntries }) => ({
+			entries: listOtherEntries(entry.id),
+			deliveredEntries: [...deliveredEntries, entry]
+		}))
+		return eraseEntry(entry)
 	}
 
 	function failEntry(entry: OutboxEntry, error: unknown): Promise<void> {
@@ -71,7 +92,7 @@ export async function openOutbox(
 		startedEntries.add(entry)
 		retryWithBackoff(() => attemptDelivery(entry), session)
 			.then(
-				() => (signal.aborted ? undefined : discardEntry(entry)),
+				() => (signal.aborted ? undefined : completeEntry(entry)),
 				error => (signal.aborted ? undefined : failEntry(entry, error))
 			)
 			// The entry is then still queued on disk, and the next start settles it.
@@ -88,13 +109,17 @@ export async function openOutbox(
 		}
 	}
 
+	signal.addEventListener('abort', () => clearTimeout(deliveredEntriesTimer))
 	store.subscribe(startReadyEntries)
 	startReadyEntries()
 
 	return {
 		store,
 		uploadProgress,
-		discardEntry,
+		discardEntry(entry) {
+			store.setState({ entries: listOtherEntries(entry.id) })
+			return eraseEntry(entry)
+		},
 		async enqueueMessage(message) {
 			const entry = {
 				...message,

@@ -45,6 +45,7 @@ export function watchMessages(
 ): LivePages<Message> {
 	const historyStart = Timestamp.fromMillis(getHistoryStart(conversation, session.userId))
 	const pages = watchLivePages<Message>({
+		// The filter also leaves out this device's pending writes, whose `sentAt` is not yet a timestamp.
 		filteredQuery: query(
 			collection(session.firestore, getConversationPath(conversation.id), 'messages'),
 			where('sentAt', '>=', historyStart)

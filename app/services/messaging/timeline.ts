@@ -9,7 +9,6 @@ import { toStoredRow, toUnsentRow } from './event-rows'
 import { insertKeyChangeRows } from './key-change-rows'
 import { createListDecryptor } from './message-decryptor'
 import type { Messenger } from './messenger'
-import type { OutboxEntry } from './outbox-entry'
 import { layOutRows, reuseUnchangedRows } from './timeline-layout'
 import { watchMessages } from './timeline-messages'
 import { getUnreadRange, watchReadState } from './timeline-read-state'
@@ -60,8 +59,8 @@ export function openTimeline(
 		? startWhisperCountdown(session, conversationId, refreshState)
 		: null
 	const decryptMessages = createListDecryptor(keyring, { connection, signal }, refreshState)
+	const seenIds = new Set(initialConversation.recentlyDeletedIds)
 	let conversation = initialConversation
-	let unsentEntries: OutboxEntry[] = []
 
 	/** An opened whisper counts as expired until the server's time is known. */
 	function getEndTime({ expiresAt }: EncryptedMessage): number | null {
@@ -96,18 +95,13 @@ export function openTimeline(
 		return visibleMessages.map(message => toStoredRow(message, context))
 	}
 
-	/** A write is acknowledged before the listener has its row. The entry stays in view between the two. */
-	function listUnsentEntries(): OutboxEntry[] {
-		const { items, pendingIds } = messages.store.getState()
-		const queuedEntries = outbox.store
-			.getState()
-			.entries.filter(({ conversationIds }) => conversationIds.includes(conversationId))
-		const acknowledgedEntries = unsentEntries.filter(
-			({ id }) => pendingIds.includes(id) && !queuedEntries.some(entry => entry.id === id)
-		)
-		return [...acknowledgedEntries, ...queuedEntries].filter(
-			({ id }) => !items.some(message => message.id === id)
-		)
+	function buildUnsentRows(): EventRow[] {
+		const { items } = messages.store.getState()
+		const { entries, deliveredEntries } = outbox.store.getState()
+		return [...deliveredEntries.filter(({ id }) => !seenIds.has(id)), ...entries]
+			.filter(({ conversationIds }) => conversationIds.includes(conversationId))
+			.filter(({ id }) => !items.some(message => message.id === id))
+			.map(entry => toUnsentRow(entry, userId))
 	}
 
 	function buildState(previousRows: TimelineRow[]): TimelineState {
@@ -117,7 +111,6 @@ export function openTimeline(
 		const availableRows = storedRows.filter(
 			row => !hasBodyStatus(row, 'otherDevice') && !hasBodyStatus(row, 'notMember')
 		)
-		unsentEntries = listUnsentEntries()
 
 		const eventRows = [
 			...insertKeyChangeRows(
@@ -126,7 +119,7 @@ export function openTimeline(
 				userId,
 				contactKeys.store.getState()
 			),
-			...unsentEntries.map(entry => toUnsentRow(entry, userId))
+			...buildUnsentRows()
 		]
 		return {
 			rows: reuseUnchangedRows(
@@ -165,6 +158,7 @@ export function openTimeline(
 	const store = createStore(() => buildState([]))
 
 	messages.store.subscribe(({ items }) => {
+		items.forEach(({ id }) => seenIds.add(id))
 		countdown?.setExpiryTimes(
 			items.filter(isEncryptedMessage).flatMap(({ expiresAt }) => expiresAt ?? [])
 		)

@@ -29,13 +29,14 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
 
 	const markerIndex = rows.findIndex(({ type }) => type === 'unread')
 	const shouldShowMarker = markerIndex !== -1 && failedScrollCount < MAX_SCROLL_ATTEMPT_COUNT
-	const scrollToMarker = useEffectEvent(() =>
-		listRef.current?.scrollToIndex({
-			index: markerIndex,
-			viewPosition: UNREAD_MARKER_POSITION,
-			animated: false
-		})
-	)
+	const scrollToMarker = useEffectEvent(() => {
+		if (shouldShowMarker)
+			listRef.current?.scrollToIndex({
+				index: markerIndex,
+				viewPosition: UNREAD_MARKER_POSITION,
+				animated: false
+			})
+	})
 	useEffect(() => {
 		if (!shouldShowMarker) return undefined
 		const timer = setTimeout(scrollToMarker, SCROLL_RETRY_DELAY_MS)
