@@ -196,5 +196,59 @@ service cloud.firestore {
 				allow create: if canSend(request.resource.data, getConversation());
 			}
 		}
+
+		// Jobs
+
+		match /jobPostings/{postingId} {
+			allow read: if resource.data.status in ['open', 'closed'] && isMember();
+			allow read: if isOwningRecruiter(resource.data.recruiterId);
+		}
+
+		match /applications/{applicationId} {
+			allow read: if isOwningMember(resource.data.applicantId);
+			allow read: if isOwningRecruiter(resource.data.recruiterId);
+		}
+
+		match /resumes/{userId} {
+			// Rules cannot check the entries of a list. submitApplication does, before it copies them.
+			function isValidResume(data) {
+				return data.keys().hasOnly(['userId', 'contactEmail', 'contactPhone', 'introduction', 'entries', 'updatedAt'])
+					&& data.userId == userId
+					&& isBoundedString(data.contactEmail, 254)
+					&& isBoundedString(data.contactPhone, 20)
+					&& isBoundedString(data.introduction, 2000)
+					&& isBoundedList(data.entries, 100)
+					&& data.updatedAt is int;
+			}
+
+			allow get: if isOwningMember(userId);
+			allow create, update: if isOwningMember(userId) && isValidResume(request.resource.data);
+		}
+
+		// Published content
+
+		match /events/{eventId} {
+			allow read: if isMember();
+		}
+
+		match /calendarMonths/{month} {
+			allow get: if isMember();
+		}
+
+		match /newsItems/{itemId} {
+			allow read: if isMember();
+		}
+
+		match /ads/{adId} {
+			allow read: if isMember();
+		}
+
+		match /hospitalEvaluations/{evaluationId} {
+			allow read: if resource.data.isPublished == true && isMember();
+		}
+
+		match /evaluationYears/{year} {
+			allow read: if isMember();
+		}
 	}
 }

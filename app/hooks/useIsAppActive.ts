@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react'
+import { createContext, useContext, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
 function subscribeToAppState(onChange: () => void): () => void {
@@ -11,7 +11,10 @@ function isAppActive(): boolean {
 	return AppState.currentState !== 'background' && AppState.currentState !== 'inactive'
 }
 
-/** Whether the app is in the foreground. */
+export const IsAppCoveredContext = createContext(false)
+
+/** Whether the user can see the app: it is in the foreground, and not behind the app lock. */
 export function useIsAppActive(): boolean {
-	return useSyncExternalStore(subscribeToAppState, isAppActive)
+	const isCovered = useContext(IsAppCoveredContext)
+	return useSyncExternalStore(subscribeToAppState, isAppActive) && !isCovered
 }

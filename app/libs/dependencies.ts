@@ -1,4 +1,5 @@
 import type { Cipher } from './device/cipher'
+import type { DeviceAuthenticator } from './device/device-authenticator'
 import type { FileStore } from './device/file-store'
 import type { KeyStore } from './device/key-store'
 import type { KeyValueStore } from './device/key-value-store'
@@ -11,6 +12,7 @@ import type { FirebaseClients } from './firebase/firebase-clients'
 export interface AppDependencies {
 	firebase: FirebaseClients
 	cipher: Cipher
+	deviceAuthenticator: DeviceAuthenticator
 	fileStore: FileStore
 	keyStore: KeyStore
 	keyValueStore: KeyValueStore

@@ -4,6 +4,7 @@ import nacl from 'tweetnacl'
 
 import type { AppDependencies } from './dependencies'
 import { expoCipher } from './device/expo-cipher'
+import { expoDeviceAuthenticator } from './device/expo-device-authenticator'
 import { expoFileStore } from './device/expo-file-store'
 import { expoKeyStore } from './device/expo-key-store'
 import { createExpoPushGateway } from './device/expo-push-gateway'
@@ -21,6 +22,7 @@ export function createNativeDependencies(
 	return {
 		firebase,
 		cipher: expoCipher,
+		deviceAuthenticator: expoDeviceAuthenticator,
 		fileStore: expoFileStore,
 		keyStore: expoKeyStore,
 		keyValueStore: AsyncStorage,

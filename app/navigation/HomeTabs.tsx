@@ -15,6 +15,7 @@ import { MessagesScreen } from '@/components/screens/messages/MessagesScreen'
 import { MoreScreen } from '@/components/screens/more/MoreScreen'
 import { RecruiterDashboardScreen } from '@/components/screens/recruiter-dashboard/RecruiterDashboardScreen'
 import { useTotalUnreadCount } from '@/hooks/messaging/useTotalUnreadCount'
+import { useAppLockOffer } from '@/hooks/settings/useAppLockOffer'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 
 const TAB_ICONS = {
@@ -31,6 +32,7 @@ export type HomeTabParams = Record<keyof typeof TAB_ICONS, undefined>
 const Tabs = createBottomTabNavigator<HomeTabParams>()
 
 export function HomeTabs(): ReactElement {
+	useAppLockOffer()
 	return useCurrentUser().role === 'staff' ? <StaffTabs /> : <MemberTabs />
 }
 

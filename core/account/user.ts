@@ -1,5 +1,6 @@
 import type { CredentialSummary } from '../credentials/credential'
 import type { Language } from '../i18n/define-strings'
+import { getUserSearchTerms } from '../members/user-search'
 import type { Specialty } from '../reference/specialties'
 
 export const MEMBER_ROLES = ['doctor', 'student'] as const
@@ -16,6 +17,8 @@ export interface User {
 	language: Language
 	/** Empty, like `role`, until registration. */
 	name: string
+	/** The result of `getUserSearchTerms`. Write it with every change of `name` or `email`. */
+	searchTerms: string[]
 	role: Role | null
 	specialty: Specialty | null
 	school: string | null
@@ -49,6 +52,7 @@ export function createUserRecord(
 	return {
 		...identity,
 		name: '',
+		searchTerms: getUserSearchTerms({ name: '', email: identity.email }),
 		role: null,
 		specialty: null,
 		school: null,

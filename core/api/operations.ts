@@ -13,7 +13,6 @@ import { membersContract } from '../members/members.contract'
 import { messagingContract } from '../messaging/messaging.contract'
 import { moderationContract } from '../moderation/moderation.contract'
 import { newsContract } from '../news/news.contract'
-import { pointsContract } from '../points/points.contract'
 import { settingsContract } from '../settings/settings.contract'
 import { surveysContract } from '../surveys/surveys.contract'
 
@@ -34,8 +33,7 @@ export const CALLABLE_CONTRACTS = {
 		...newsContract,
 		...adsContract,
 		...evaluationsContract,
-		...surveysContract,
-		...pointsContract
+		...surveysContract
 	},
 	handleModerationRequest: { ...moderationContract, ...membersContract }
 }

@@ -5,6 +5,7 @@ import type { AppDependencies } from '@/libs/dependencies'
 
 import { createBrowserClients } from '../browser/browser-clients'
 import { browserNetworkMonitor } from '../browser/browser-network-monitor'
+import { createFakeDeviceAuthenticator } from '../fakes/fake-device-authenticator'
 import { createFakeFileStore } from '../fakes/fake-file-store'
 import { createFakeKeyStore } from '../fakes/fake-key-store'
 import { createFakePushGateway } from '../fakes/fake-push-gateway'
@@ -24,6 +25,7 @@ export async function createPreviewDependencies(contactEmail: string): Promise<A
 		keyValueStore: AsyncStorage,
 		networkMonitor: browserNetworkMonitor,
 		pushGateway: createFakePushGateway(firebase),
+		deviceAuthenticator: createFakeDeviceAuthenticator(AsyncStorage),
 		screenCapture: createFakeScreenCapture(),
 		contactEmail
 	}

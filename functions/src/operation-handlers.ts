@@ -14,7 +14,6 @@ import { messagingHandlers } from './messaging/messaging.handlers'
 import { moderationHandlers } from './moderation/moderation.handlers'
 import { newsHandlers } from './news/news.handlers'
 import type { DomainHandlers } from './platform/domain-request'
-import { pointsHandlers } from './points/points.handlers'
 import { settingsHandlers } from './settings/settings.handlers'
 import { surveysHandlers } from './surveys/surveys.handlers'
 
@@ -30,7 +29,6 @@ export const OPERATION_HANDLERS: DomainHandlers<typeof OPERATIONS> = {
 	...adsHandlers,
 	...evaluationsHandlers,
 	...surveysHandlers,
-	...pointsHandlers,
 	...deletionHandlers,
 	...membersHandlers,
 	...moderationHandlers,

@@ -1,8 +1,9 @@
 import { collection, deleteDoc, doc, orderBy, query, setDoc } from 'firebase/firestore'
 
+import type { Cursor, Page } from '@core/api/page'
 import { type UserBlock, getUserBlockPath } from '@core/directory/user-block'
 
-import { commitWrite } from '../firestore/documents'
+import { commitWrite, fetchPage } from '../firestore/documents'
 import { observeRecords } from '../firestore/listeners'
 import { type LiveValue, createLiveValue } from '../firestore/live-value'
 import type { SessionScope } from '../session/session'
@@ -23,4 +24,14 @@ export function setUserBlocked(
 	return commitWrite(connection, () =>
 		isBlocked ? setDoc(reference, { createdAt: Date.now() }) : deleteDoc(reference)
 	)
+}
+
+export function fetchBlocks(
+	{ firestore, userId }: SessionScope,
+	cursor: Cursor | null
+): Promise<Page<UserBlock>> {
+	return fetchPage(collection(firestore, 'users', userId, 'userBlocks'), {
+		orderBy: { createdAt: 'desc' },
+		cursor
+	})
 }

@@ -1,5 +1,12 @@
-import { type PartialWithFieldValue, doc, setDoc } from 'firebase/firestore'
+import {
+	type PartialWithFieldValue,
+	arrayRemove,
+	arrayUnion,
+	doc,
+	setDoc
+} from 'firebase/firestore'
 
+import type { NotificationKind } from '@core/notifications/notification'
 import { type UserPreferences, getPreferencesPath } from '@core/settings/user-preferences'
 
 import { commitWrite } from '../firestore/documents'
@@ -20,4 +27,14 @@ export function updatePreferences(
 	return commitWrite(connection, () =>
 		setDoc(doc(firestore, getPreferencesPath(userId)), changes, { merge: true })
 	)
+}
+
+export function setNotificationKindEnabled(
+	scope: SessionScope,
+	kind: NotificationKind,
+	isEnabled: boolean
+): Promise<void> {
+	return updatePreferences(scope, {
+		disabledNotificationKinds: isEnabled ? arrayRemove(kind) : arrayUnion(kind)
+	})
 }

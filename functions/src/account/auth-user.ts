@@ -2,7 +2,7 @@ import { FirebaseAuthError } from 'firebase-admin/auth'
 
 import type { ServerContext } from '../platform/context'
 
-export function hasAuthErrorCode(error: unknown, code: string): boolean {
+function hasAuthErrorCode(error: unknown, code: string): boolean {
 	return error instanceof FirebaseAuthError && error.code === code
 }
 
@@ -25,4 +25,12 @@ export function setVerifiedClaim(
 	verified: boolean
 ): Promise<void> {
 	return auth.setCustomUserClaims(userId, { verified })
+}
+
+export async function deleteAuthUser({ auth }: ServerContext, userId: string): Promise<void> {
+	try {
+		await auth.deleteUser(userId)
+	} catch (error) {
+		if (!hasAuthErrorCode(error, 'auth/user-not-found')) throw error
+	}
 }

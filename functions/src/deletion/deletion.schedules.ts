@@ -1,3 +1,6 @@
 import type { ScheduledJobs } from '../platform/scheduled-job'
+import { processDeletionRequests } from './delete-account'
 
-export const deletionSchedules: ScheduledJobs = {}
+export const deletionSchedules: ScheduledJobs = {
+	processDeletionRequests: { schedule: 'every 60 minutes', runJob: processDeletionRequests }
+}

@@ -2,10 +2,12 @@ import type { AppDependencies } from '@/libs/dependencies'
 import type { FileStore } from '@/libs/device/file-store'
 import type { FirebaseClients } from '@/libs/firebase/firebase-clients'
 
+import { createFakeDeviceAuthenticator } from '@dev/fakes/fake-device-authenticator'
 import { createFakeFileStore } from '@dev/fakes/fake-file-store'
 import { createFakeKeyStore } from '@dev/fakes/fake-key-store'
 import type { FakeNetworkMonitor } from '@dev/fakes/fake-network-monitor'
 import { createFakePushGateway } from '@dev/fakes/fake-push-gateway'
+import { createFakeScreenCapture } from '@dev/fakes/fake-screen-capture'
 import { createMemoryKeyValueStore } from '@dev/fakes/memory-key-value-store'
 import { webCryptoCipher } from '@dev/fakes/web-crypto-cipher'
 
@@ -44,7 +46,9 @@ export function createFakeDependencies(
 		networkMonitor,
 		cipher: webCryptoCipher,
 		fileStore: failUploadsWhileOffline(storage.fileStore, networkMonitor),
+		deviceAuthenticator: createFakeDeviceAuthenticator(storage.keyValueStore),
 		pushGateway: createFakePushGateway(firebase),
+		screenCapture: createFakeScreenCapture(),
 		contactEmail: 'support@wardroom.test'
 	} satisfies AppDependencies
 }

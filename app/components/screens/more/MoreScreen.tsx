@@ -1,39 +1,48 @@
-import LogOut from 'lucide-react-native/icons/log-out'
-import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { ProfileHero } from '@/components/directory/ProfileHero'
 import { Screen, ScrollBody } from '@/components/layout'
-import { Button, ListRow, RowGroup } from '@/components/ui'
+import { OfflineBanner } from '@/components/ui'
 import { useProfileQuery } from '@/hooks/directory/useProfileQuery'
-import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
-import { useSession } from '@/hooks/useSession'
+import { useIsOffline } from '@/hooks/useIsOffline'
+
+import { ActivityRows } from './ActivityRows'
+import { MemberShortcuts } from './MemberShortcuts'
+import { SettingsRows } from './SettingsRows'
+import { SignOutButton } from './SignOutButton'
 
 export function MoreScreen(): ReactElement {
-	const { t } = useTranslation('account')
-	const { signOut } = useSession()
-	const navigation = useAppNavigation()
+	const user = useCurrentUser()
+	const isOffline = useIsOffline()
+
+	return (
+		<Screen hasHero>
+			{isOffline && <OfflineBanner />}
+			<ScrollBody className='pt-6'>
+				{user.role === 'staff' ? (
+					<ProfileHero
+						member={{ ...user, affiliation: user.recruiterHospitalName ?? '' }}
+					/>
+				) : (
+					<MemberSections />
+				)}
+				<SettingsRows />
+				<SignOutButton />
+			</ScrollBody>
+		</Screen>
+	)
+}
+
+function MemberSections(): ReactElement {
 	const user = useCurrentUser()
 	const profile = useProfileQuery(user.id).data
 
 	return (
-		<Screen hasHero>
-			<ScrollBody>
-				<ProfileHero member={profile ?? user} />
-				{user.isModerator && (
-					<RowGroup>
-						<ListRow
-							icon={ShieldCheck}
-							tone='primary'
-							title={t('moderatorTools')}
-							onPress={() => navigation.navigate('Moderation')}
-						/>
-					</RowGroup>
-				)}
-				<Button variant='danger' icon={LogOut} label={t('signOut')} onPress={signOut} />
-			</ScrollBody>
-		</Screen>
+		<>
+			<ProfileHero member={{ ...profile, ...user }} />
+			<MemberShortcuts />
+			<ActivityRows />
+		</>
 	)
 }

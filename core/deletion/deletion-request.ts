@@ -1,0 +1,23 @@
+export const DELETION_STATUSES = ['pending', 'done'] as const
+export type DeletionStatus = (typeof DELETION_STATUSES)[number]
+
+/** `deletionRequests/{uid}`. It holds no personal data, so it remains as the record of the deletion. */
+export interface DeletionRequest {
+	id: string
+	userId: string
+	status: DeletionStatus
+	/** Whether posts and comments are erased too, and not only unlinked. */
+	shouldEraseContent: boolean
+	/** Restored by a cancellation, so that a request cannot lift a suspension. */
+	previousAccountStatus: 'active' | 'suspended'
+	requestedAt: number
+	dueAt: number
+	/** Once set, the request cannot be cancelled. */
+	startedAt: number | null
+	completedAt: number | null
+}
+
+export interface DeletionRequestView extends DeletionRequest {
+	/** Null once the account is deleted. */
+	account: { name: string; email: string } | null
+}

@@ -1,3 +1,0 @@
-import type { DomainContract } from '../api/contract'
-
-export const pointsContract = {} satisfies DomainContract
