@@ -3,6 +3,7 @@ const fs = require('node:fs')
 const path = require('node:path')
 
 const FLOW_PACKAGE_PATTERN = /\/node_modules\/@?react-native\//
+const EXPORT_DESCRIPTOR_PATTERN = /{ (?=get: \(\) => from\[key\])/
 const TOOLCHAIN_KEY = [
 	fs.readFileSync(__filename, 'utf8'),
 	require('babel-preset-expo/package.json').version,
@@ -48,7 +49,8 @@ function transformWithEsbuild(source, sourcePath, { config }) {
 		jsx: 'automatic',
 		define: { 'process.env.EXPO_OS': JSON.stringify(config.haste.defaultPlatform ?? null) }
 	})
-	return { code }
+	// `jest.spyOn` cannot replace an export that esbuild's helpers define as non-configurable.
+	return { code: code.replace(EXPORT_DESCRIPTOR_PATTERN, '{ configurable: true, ') }
 }
 
 module.exports = {
