@@ -8,6 +8,8 @@ import {
 	type CredentialSummary
 } from '@core/credentials/credential'
 import { LEGAL_VERSION } from '@core/legal/legal-documents'
+import { getUserSearchTerms } from '@core/members/user-search'
+import type { AuditEntry } from '@core/moderation/audit-entry'
 import { HOUR_MS } from '@core/time/durations'
 
 import { ensureAuthUser, setVerifiedClaim } from '@functions/account/auth-user'
@@ -51,6 +53,7 @@ function buildUser(
 		...createUserRecord({ id, email, language: 'en', createdAt }),
 		...overrides,
 		name,
+		searchTerms: getUserSearchTerms(account),
 		role,
 		specialty,
 		school,
@@ -92,6 +95,18 @@ async function buildCredential(
 	return { ...credential, imagePath, reviewedBy: null, reviewedAt: null }
 }
 
+function buildDecisionEntry(credential: Credential): Omit<AuditEntry, 'id'> {
+	return {
+		moderatorId: SEED_ACCOUNTS.moderator.id,
+		action: credential.decision === 'approved' ? 'approveCredential' : 'rejectCredential',
+		targetType: 'credentials',
+		targetId: credential.id,
+		reason: credential.rejectReason,
+		subjectUserId: credential.userId,
+		createdAt: credential.submittedAt + HOUR_MS
+	}
+}
+
 async function seedPerson(context: ServerContext, person: SeedPerson): Promise<void> {
 	const { firestore } = context
 	const user = buildUser(person, context.getTime())
@@ -105,6 +120,9 @@ async function seedPerson(context: ServerContext, person: SeedPerson): Promise<v
 		publicKey: user.publicKey,
 		createdAt: user.createdAt
 	})
+	if (credential.decision !== null) {
+		batch.set(firestore.doc(`auditLogs/${credential.id}`), buildDecisionEntry(credential))
+	}
 	if (isVerified) {
 		batch.set(
 			firestore.doc(`profiles/${user.id}`),

@@ -4,17 +4,18 @@ import type { User } from '@core/account/user'
 import { ApiError } from '@core/api/api-error'
 import type { ApiInput } from '@core/api/operations'
 import type { Credential, CredentialDecision } from '@core/credentials/credential'
+import { getUserSearchTerms } from '@core/members/user-search'
 
 import { setVerifiedClaim } from '../account/auth-user'
 import { readProfileDetails, writeProfile } from '../directory/profile-store'
-import { deleteUploads, releaseUploads } from '../media/upload-removal'
+import { deleteUploads } from '../media/upload-removal'
 import { appendAuditEntry } from '../moderation/audit-log'
 import { sendPush } from '../notifications/send-push'
 import { type LocalizedMail, sendUserMail } from '../notifications/send-user-mail'
 import type { RequestContext } from '../platform/context'
 import { getRecord } from '../platform/documents'
-import { getCredentialImagePaths } from './credential-images'
 import { APPROVAL_MAIL, composeRejectionMail } from './decision-mail'
+import { writeCredentialDecision } from './write-credential-decision'
 
 interface DecisionRequest {
 	credentialId: string
@@ -29,7 +30,10 @@ function getUserChanges(
 	decision: CredentialDecision
 ): Partial<User> {
 	const { name, role, specialty, school } = credential
-	if (decision === 'approved') return { name, role, specialty, school, verification: 'verified' }
+	if (decision === 'approved') {
+		const searchTerms = getUserSearchTerms({ name, email: user.email })
+		return { name, searchTerms, role, specialty, school, verification: 'verified' }
+	}
 	// A member whose new credential is rejected stays verified under the previous one.
 	return user.verification === 'verified' ? {} : { verification: 'rejected' }
 }
@@ -66,20 +70,14 @@ async function commitDecision(
 		)
 	}
 
-	const imagePaths = getCredentialImagePaths(credential)
-	releaseUploads(context, transaction, imagePaths)
+	const imagePaths = writeCredentialDecision(context, transaction, credential, {
+		decision,
+		rejectReason
+	})
 	transaction.update(userReference, {
 		...userChanges,
 		rejectReason,
 		'latestCredential.decision': decision
-	})
-	transaction.update(credentialReference, {
-		decision,
-		rejectReason,
-		reviewedBy: caller.id,
-		reviewedAt: context.getTime(),
-		imagePath: null,
-		certificateImagePath: null
 	})
 	appendAuditEntry(context, transaction, {
 		action: decision === 'approved' ? 'approveCredential' : 'rejectCredential',

@@ -6,6 +6,7 @@ import {
 	type Credential,
 	type CredentialSummary
 } from '@core/credentials/credential'
+import { getUserSearchTerms } from '@core/members/user-search'
 
 import { prepareUploadAttachment } from '../media/upload-attachment'
 import type { RequestContext } from '../platform/context'
@@ -30,9 +31,9 @@ function getApplicantChanges(
 	user: User,
 	{ name, role, specialty, school }: CredentialSummary
 ): Partial<User> {
-	return user.verification === 'verified'
-		? {}
-		: { name, role, specialty, school, verification: 'pending' }
+	if (user.verification === 'verified') return {}
+	const searchTerms = getUserSearchTerms({ name, email: user.email })
+	return { name, searchTerms, role, specialty, school, verification: 'pending' }
 }
 
 export function submitCredential(

@@ -1,0 +1,31 @@
+import type { User } from '@core/account/user'
+import type { ApiInput } from '@core/api/operations'
+
+import { appendAuditEntry } from '../moderation/audit-log'
+import type { RequestContext } from '../platform/context'
+import { getRecord } from '../platform/documents'
+import { applyPointChange } from '../points/apply-point-change'
+import { assertActionAvailable } from './member-actions'
+
+export function adjustMemberPoints(
+	context: RequestContext,
+	input: ApiInput<'adjustMemberPoints'>
+): Promise<void> {
+	const action = 'adjustMemberPoints'
+	const target = context.firestore.doc(`users/${input.userId}`)
+
+	return context.firestore.runTransaction(async transaction => {
+		assertActionAvailable(action, await getRecord<User>(target, transaction))
+		const { isRetry } = await applyPointChange(context, transaction, {
+			...input,
+			kind: 'adjustment'
+		})
+		if (isRetry) return
+		appendAuditEntry(context, transaction, {
+			action,
+			target,
+			reason: input.reason,
+			subjectUserId: input.userId
+		})
+	})
+}
