@@ -22,7 +22,11 @@ export function renderConsole(dependencies: ConsoleDependencies): void {
 			<ConsoleServicesContext value={createConsoleServices(dependencies)}>
 				<QueryClientProvider client={createQueryClient(dependencies.auth)}>
 					<AppearanceProvider>
-						<RouterProvider router={createBrowserRouter(ROUTES)} />
+						{/* A field whose value is in the address loses keystrokes when it updates in a transition. */}
+						<RouterProvider
+							router={createBrowserRouter(ROUTES)}
+							useTransitions={false}
+						/>
 						<ConfirmDialog />
 						<Toasts />
 					</AppearanceProvider>

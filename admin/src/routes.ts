@@ -2,11 +2,21 @@ import type { RouteObject } from 'react-router'
 
 import { CrashPage, NotFoundPage } from './components/layout/ErrorPages'
 import { LoadingPage } from './components/layout/LoadingPage'
+import { DeleteAccountPage } from './pages/public/DeleteAccountPage'
+import { PrivacyPage, TermsPage } from './pages/public/LegalPage'
 import { ModeratorGate } from './pages/sign-in/ModeratorGate'
 
 /** Each page loads on demand, so the public pages carry none of the moderators' code. */
 const MODERATOR_PAGES = {
 	'/': async () => (await import('./pages/overview/OverviewPage')).OverviewPage,
+	'/credentials': async () =>
+		(await import('./pages/credentials/CredentialsPage')).CredentialsPage,
+	'/reports': async () => (await import('./pages/reports/ReportsPage')).ReportsPage,
+	'/recruiters': async () => (await import('./pages/recruiters/RecruitersPage')).RecruitersPage,
+	'/members': async () => (await import('./pages/members/MembersPage')).MembersPage,
+	'/deletion-requests': async () =>
+		(await import('./pages/deletion-requests/DeletionRequestsPage')).DeletionRequestsPage,
+	'/audit-log': async () => (await import('./pages/audit-log/AuditLogPage')).AuditLogPage,
 	'/evaluations/*': async () =>
 		(await import('./pages/evaluations/EvaluationsPage')).EvaluationsPage,
 	'/events': async () => (await import('./pages/events/EventsPage')).EventsPage,
@@ -28,6 +38,9 @@ export const ROUTES: RouteObject[] = [
 					lazy: { Component: loadPage }
 				}))
 			},
+			{ path: '/terms', Component: TermsPage },
+			{ path: '/privacy', Component: PrivacyPage },
+			{ path: '/delete-account', Component: DeleteAccountPage },
 			{ path: '*', Component: NotFoundPage }
 		]
 	}

@@ -25,6 +25,37 @@ export const consoleStrings = defineStrings({
 			deletionRequests: 'Deletion requests',
 			auditLog: 'Audit log'
 		},
+		presetReasons: 'Common reasons',
+		banLength: 'Length',
+		noSelection: {
+			title: 'Nothing selected',
+			message: 'Choose an item in the list to see it here.'
+		},
+		shortcuts: {
+			credentials: 'J / K next and previous · A approve · R reject',
+			reports: 'J / K next and previous · D dismiss · R remove'
+		},
+		photo: {
+			list: 'Photos',
+			label: 'Photo {{number}}',
+			zoomIn: 'Zoom in (+)',
+			zoomOut: 'Zoom out (−)',
+			rotate: 'Rotate (T)',
+			failed: 'The photo could not be loaded'
+		},
+		overview: {
+			description: 'What is waiting for a moderator.',
+			recentActivity: 'Recent activity',
+			seeAll: 'See all',
+			emptyTitle: 'No activity yet',
+			emptyMessage: 'Each decision that a moderator makes appears here.'
+		},
+		publicDeletion: {
+			title: 'Delete your Wardroom account',
+			message:
+				'Enter the account’s e-mail address. We will send a code to confirm that it is yours, and then show what is deleted.',
+			cancellable: 'Changed your mind? Sign in to the app before {{date}} to cancel.'
+		},
 		signIn: {
 			title: 'Sign in to the console',
 			message:
@@ -64,6 +95,37 @@ export const consoleStrings = defineStrings({
 			ads: '광고',
 			deletionRequests: '탈퇴 요청',
 			auditLog: '감사 로그'
+		},
+		presetReasons: '자주 쓰는 사유',
+		banLength: '기간',
+		noSelection: {
+			title: '선택한 항목이 없어요',
+			message: '목록에서 항목을 선택하면 여기에 보여요.'
+		},
+		shortcuts: {
+			credentials: 'J / K 다음·이전 · A 승인 · R 반려',
+			reports: 'J / K 다음·이전 · D 기각 · R 삭제'
+		},
+		photo: {
+			list: '사진',
+			label: '사진 {{number}}',
+			zoomIn: '확대 (+)',
+			zoomOut: '축소 (−)',
+			rotate: '회전 (T)',
+			failed: '사진을 불러오지 못했어요'
+		},
+		overview: {
+			description: '운영자의 처리를 기다리는 항목이에요.',
+			recentActivity: '최근 활동',
+			seeAll: '전체 보기',
+			emptyTitle: '아직 활동이 없어요',
+			emptyMessage: '운영자가 처리한 작업이 여기에 보여요.'
+		},
+		publicDeletion: {
+			title: '워드룸 회원 탈퇴',
+			message:
+				'가입한 이메일 주소를 입력해 주세요. 인증번호로 본인을 확인한 뒤 삭제되는 항목을 안내해 드려요.',
+			cancellable: '마음이 바뀌었다면 {{date}} 전에 앱에 로그인해 취소할 수 있어요.'
 		},
 		signIn: {
 			title: '운영 콘솔 로그인',

@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { Language } from '@core/i18n/define-strings'
-
+import { LANGUAGE_OPTIONS } from '@admin/i18n/language-options'
 import { THEMES, useAppearanceStore } from '@admin/store/appearance.store'
 
-import { type Option, Select } from '../ui'
-
-const LANGUAGE_OPTIONS: Option<Language>[] = [
-	{ value: 'en', label: 'English' },
-	{ value: 'ko', label: '한국어' }
-]
+import { Select } from '../ui'
 
 export function AppearanceControls(): ReactElement {
 	const { t } = useTranslation('console')

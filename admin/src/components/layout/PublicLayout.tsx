@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Link } from 'react-router'
+import { Link, ScrollRestoration } from 'react-router'
 
 import { cn } from '@core/design/cn'
 import { LEGAL_DOCUMENTS, LEGAL_DOCUMENT_NAMES } from '@core/legal/legal-documents'
@@ -33,6 +33,7 @@ export function PublicLayout({ title, isWide, children }: PublicLayoutProps): Re
 	return (
 		<div className='flex min-h-dvh flex-col gap-6 bg-gradient-to-b from-gradient-top to-background bg-[length:100%_28rem] bg-no-repeat p-4 sm:p-6'>
 			<DocumentTitle title={title} />
+			<ScrollRestoration />
 			<header className='flex flex-wrap items-center justify-between gap-3'>
 				<Brand />
 				<AppearanceControls />

@@ -31,7 +31,7 @@ export interface FormProps<Input extends FieldValues, Output> {
 	onSubmit(values: Output): unknown
 	id?: string
 	className?: string
-	children: ReactNode
+	children?: ReactNode
 }
 
 export function Form<Input extends FieldValues, Output>({

@@ -1,10 +1,13 @@
+import { MousePointerClick } from 'lucide-react'
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
 
 import { cn } from '@core/design/cn'
 
 import type { PagedQuery } from '@admin/hooks'
 
 import { Card } from './Card'
+import { EmptyState } from './EmptyState'
 import { PageHeader } from './PageFrame'
 import { PagedView } from './QueryView'
 import { Skeleton } from './Skeleton'
@@ -14,7 +17,7 @@ interface MasterDetailProps {
 	actions?: ReactNode
 	filters?: ReactNode
 	list: ReactNode
-	/** The detail: a `DetailPane`, or an `EmptyState` when nothing is selected. */
+	/** A `DetailPane`, or nothing while no item is selected. */
 	children: ReactNode
 }
 
@@ -26,14 +29,24 @@ export function MasterDetail({
 	list,
 	children
 }: MasterDetailProps): ReactElement {
+	const { t } = useTranslation('console')
 	return (
 		<div className='flex flex-col gap-4 p-4 md:h-full md:flex-row lg:gap-6 lg:p-6'>
-			<div className='flex max-h-96 shrink-0 flex-col gap-2.5 md:max-h-none md:w-72 xl:w-[340px]'>
+			<div className='flex max-h-96 shrink-0 flex-col gap-2.5 md:max-h-none md:w-72 xl:w-[352px]'>
 				<PageHeader title={title} actions={actions} />
 				{filters}
 				<div className='relative -m-1 flex-1 overflow-y-auto p-1'>{list}</div>
 			</div>
-			<Card className='flex min-w-0 flex-1 flex-col overflow-hidden p-0'>{children}</Card>
+			<Card className='flex min-w-0 flex-1 flex-col overflow-hidden p-0'>
+				{children || (
+					<EmptyState
+						icon={MousePointerClick}
+						tone='neutral'
+						title={t('noSelection.title')}
+						message={t('noSelection.message')}
+					/>
+				)}
+			</Card>
 		</div>
 	)
 }

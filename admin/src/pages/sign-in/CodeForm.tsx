@@ -13,9 +13,16 @@ import { useConsoleServices, useCountdown, useZodForm } from '@admin/hooks'
 interface CodeFormProps extends SentCode {
 	onResend(): Promise<void>
 	onChangeEmail(): void
+	onSignedIn?(email: string): void
 }
 
-export function CodeForm({ email, sentAt, onResend, onChangeEmail }: CodeFormProps): ReactElement {
+export function CodeForm({
+	email,
+	sentAt,
+	onResend,
+	onChangeEmail,
+	onSignedIn
+}: CodeFormProps): ReactElement {
 	const { t } = useTranslation(['account', 'common'])
 	const { auth, verifyCode } = useConsoleServices()
 	const form = useZodForm(verifyCodeSchema, {
@@ -28,6 +35,7 @@ export function CodeForm({ email, sentAt, onResend, onChangeEmail }: CodeFormPro
 	async function submitCode(input: VerifyCodeInput): Promise<void> {
 		const { token } = await verifyCode(input)
 		await signInWithCustomToken(auth, token)
+		onSignedIn?.(email)
 	}
 
 	return (

@@ -11,8 +11,14 @@ import { CodeForm } from './CodeForm'
 
 const emailFormSchema = requestCodeSchema.pick({ email: true })
 
+interface SignInFormProps {
+	title: string
+	message: string
+	onSignedIn?(email: string): void
+}
+
 /** Asks for an address and then its code, and signs this tab in. */
-export function SignInForm({ title, message }: { title: string; message: string }): ReactElement {
+export function SignInForm({ title, message, onSignedIn }: SignInFormProps): ReactElement {
 	const { t } = useTranslation('account')
 	const services = useConsoleServices()
 	const language = useLanguage()
@@ -28,6 +34,7 @@ export function SignInForm({ title, message }: { title: string; message: string 
 			<CodeForm
 				key={sentCode.sentAt}
 				{...sentCode}
+				onSignedIn={onSignedIn}
 				onResend={() => sendCode(sentCode)}
 				onChangeEmail={() => setSentCode(null)}
 			/>

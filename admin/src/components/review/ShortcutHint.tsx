@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react'
+
+export function ShortcutHint({ text }: { text: string }): ReactElement {
+	return <p className='mr-auto hidden text-caption text-foreground-muted lg:block'>{text}</p>
+}

@@ -1,0 +1,22 @@
+import { EyeOff, ShieldAlert } from 'lucide-react'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { ReportReason } from '@core/moderation/report'
+
+import { Badge } from '@admin/components/ui'
+
+export function ReasonBadge({ reason }: { reason: ReportReason }): ReactElement {
+	const { t } = useTranslation('moderation')
+	return (
+		<Badge
+			label={t(`reasons.${reason}`)}
+			{...(reason === 'privacy' && { tone: 'danger', icon: ShieldAlert })}
+		/>
+	)
+}
+
+export function HiddenBadge(): ReactElement {
+	const { t } = useTranslation('moderation')
+	return <Badge tone='warning' icon={EyeOff} label={t('queue.hidden')} />
+}
