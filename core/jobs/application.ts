@@ -14,7 +14,8 @@ export const APPLICATION_STATUSES = [
 ] as const
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number]
 
-export type ApplicationParty = 'applicant' | 'recruiter'
+export const PARTY_ID_FIELDS = { applicant: 'applicantId', recruiter: 'recruiterId' } as const
+export type ApplicationParty = keyof typeof PARTY_ID_FIELDS
 
 const TRANSITIONS: Record<ApplicationStatus, Record<ApplicationParty, ApplicationStatus[]>> = {
 	submitted: { recruiter: ['reviewing', 'interview', 'rejected'], applicant: ['withdrawn'] },
@@ -61,8 +62,12 @@ export type ApplicationKey = Pick<Application, 'postingId' | 'applicantId'>
 /** A status that no application has reached is absent. */
 export type ApplicantCounts = Partial<Record<ApplicationStatus, number>>
 
-export function getApplicationPath({ postingId, applicantId }: ApplicationKey): string {
-	return `applications/${postingId}_${applicantId}`
+export function getApplicationId({ postingId, applicantId }: ApplicationKey): string {
+	return `${postingId}_${applicantId}`
+}
+
+export function getApplicationPath(key: ApplicationKey): string {
+	return `applications/${getApplicationId(key)}`
 }
 
 export function getNextStatuses(
@@ -70,6 +75,10 @@ export function getNextStatuses(
 	party: ApplicationParty
 ): ApplicationStatus[] {
 	return TRANSITIONS[status][party]
+}
+
+export function isFinalStatus(status: ApplicationStatus): boolean {
+	return getNextStatuses(status, 'recruiter').length === 0
 }
 
 export function canWithdraw(status: ApplicationStatus): boolean {

@@ -1,5 +1,5 @@
 import { defineStrings } from '../i18n/define-strings'
-import { SPECIALTIES, type Specialty, specialtyNames } from '../reference/specialties'
+import { specialtyNames } from '../reference/specialties'
 
 export const departmentNames = defineStrings({
 	en: { ...specialtyNames.en, generalPractice: 'General Practice', internship: 'Internship' },
@@ -9,7 +9,3 @@ export const departmentNames = defineStrings({
 export type Department = keyof typeof departmentNames.en
 
 export const DEPARTMENTS = Object.keys(departmentNames.en) as Department[]
-
-export function getDepartmentSpecialty(department: Department): Specialty | null {
-	return SPECIALTIES.find(specialty => specialty === department) ?? null
-}

@@ -51,6 +51,11 @@ export function getPostingPath(postingId: string): string {
 	return `jobPostings/${postingId}`
 }
 
+/** Whether members can open the posting. A closed one stays visible. */
+export function isPostingVisible(posting: JobPosting | null): posting is PublishedPosting {
+	return posting !== null && posting.status !== 'draft' && !posting.isRemoved
+}
+
 /** Returns 0 on the day of `deadline`, and a negative count after it. Both are dates in Seoul. */
 export function countRemainingDays(deadline: string, today: string): number {
 	return (getSeoulDayStart(deadline) - getSeoulDayStart(today)) / DAY_MS

@@ -3,7 +3,7 @@ export interface SeedAccount {
 	email: string
 	name: string
 	description: string
-	/** Base64. The dev entry hands it in, so that the seeded conversations decrypt on any device. */
+	/** Base64. The dev entry hands it in, so that the seeded conversations decrypt on any device. Staff register no key. */
 	deviceSecretKey: string
 }
 
@@ -36,6 +36,13 @@ export const SEED_ACCOUNTS = {
 		name: 'Kang Minjun',
 		description: 'Doctor with recruiter rights',
 		deviceSecretKey: 'G8t1oSOitqm72aWg1PBH1lc1sy4LAaSHeITTpmqVP7c='
+	},
+	staff: {
+		id: '16074255-9623-4345-b7fc-5b4af858522d',
+		email: 'staff@example.com',
+		name: 'Noh Miyoung',
+		description: 'Hospital staff, recruiting only',
+		deviceSecretKey: '3liF5W2enNSG+yHsLITFpu8t5J5mOZmTarNjvKs1RyM='
 	},
 	moderator: {
 		id: 'a4121029-f9bb-4bfe-a2d2-571d09a4f427',

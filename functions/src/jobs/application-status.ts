@@ -5,6 +5,7 @@ import {
 	type Application,
 	type ApplicationKey,
 	type ApplicationParty,
+	PARTY_ID_FIELDS,
 	type StatusChange,
 	getApplicationPath,
 	getNextStatuses
@@ -15,8 +16,6 @@ import { retryOnConflict } from '../platform/retry-on-conflict'
 import { createCountsBatch } from './applicant-counts'
 import { APPLICATION_STATUS_MAIL } from './jobs-mail'
 import { notifyUser } from './notify-user'
-
-const PARTY_ID_FIELDS = { applicant: 'applicantId', recruiter: 'recruiterId' } as const
 
 interface StatusRequest extends ApplicationKey, StatusChange {
 	/** The part that the caller plays in the application. */

@@ -1,7 +1,12 @@
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore'
 
 import { ApiError } from '@core/api/api-error'
-import { type JobPosting, type PublishedPosting, getPostingPath } from '@core/jobs/posting'
+import {
+	type JobPosting,
+	type PublishedPosting,
+	getPostingPath,
+	isPostingVisible
+} from '@core/jobs/posting'
 
 import type { RequestContext } from '../platform/context'
 import { findRecord } from '../platform/documents'
@@ -28,8 +33,7 @@ export async function getPublishedPosting(
 	postingId: string
 ): Promise<PublishedPosting> {
 	const posting = await findRecord<JobPosting>(firestore.doc(getPostingPath(postingId)))
-	if (!posting || posting.status === 'draft' || posting.isRemoved)
-		throw createNotFoundError(postingId)
+	if (!isPostingVisible(posting)) throw createNotFoundError(postingId)
 	return posting
 }
 

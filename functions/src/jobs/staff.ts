@@ -4,6 +4,7 @@ import { ApiError } from '@core/api/api-error'
 import type { ApiInput, ApiOutput } from '@core/api/operations'
 import type { Page } from '@core/api/page'
 import type { StaffSummary } from '@core/jobs/staff'
+import { getUserSearchTerms } from '@core/members/user-search'
 import { normalizeHospitalName } from '@core/text/text'
 
 import { setVerifiedClaim } from '../account/auth-user'
@@ -42,12 +43,17 @@ export async function inviteStaff(
 		await setVerifiedClaim(context, id, true)
 		transaction.update(reference, {
 			name,
+			searchTerms: getUserSearchTerms({ name, email }),
 			role: 'staff',
 			verification: 'verified',
 			isRecruiter: true,
 			recruiterHospitalName: hospitalName
 		} satisfies Partial<User>)
-		appendAuditEntry(context, transaction, { action: 'inviteStaff', target: reference })
+		appendAuditEntry(context, transaction, {
+			action: 'inviteStaff',
+			target: reference,
+			subjectUserId: id
+		})
 	})
 	await sendUserMail(context, { id, email, language }, composeInvitationMail(invitation))
 	return { userId: id }
