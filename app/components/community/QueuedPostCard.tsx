@@ -1,0 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Clock from 'lucide-react-native/icons/clock'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Badge, Button, Card, Spinner, Text } from '@/components/ui'
+import { usePostQueue } from '@/hooks/community/usePostQueue'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
+import { useDynamicTranslation } from '@/hooks/useDynamicTranslation'
+import type { QueuedPost } from '@/services/community/post-queue'
+
+const STATUS_BADGES = {
+	sending: { tone: 'primary' },
+	waiting: { tone: 'warning', icon: Clock },
+	failed: { tone: 'danger', icon: CircleAlert }
+} as const
+
+export function QueuedPostCard({ post }: { post: QueuedPost }): ReactElement {
+	const { t } = useTranslation(['community', 'common'])
+	const translate = useDynamicTranslation()
+	const navigation = useAppNavigation()
+	const confirmDiscard = useConfirmDiscard()
+	const queue = usePostQueue()
+	const { status, failure } = post
+
+	async function discardPost(): Promise<void> {
+		if (await confirmDiscard()) await queue.discardPost(post)
+	}
+
+	return (
+		<Card className='gap-2 border-dashed py-3.5'>
+			<View className='flex-row items-center justify-between'>
+				<Badge {...STATUS_BADGES[status]} label={t(`queue.statuses.${status}`)} />
+				{status === 'sending' && <Spinner />}
+			</View>
+			<Text variant='headline' numberOfLines={2}>
+				{post.title}
+			</Text>
+			{status !== 'sending' && (
+				<>
+					<Text variant='secondary' tone='muted'>
+						{failure
+							? translate(`errors:${failure.code}`, failure.parameters)
+							: t('queue.waitingMessage')}
+					</Text>
+					<View className='-mb-1 flex-row flex-wrap gap-x-2'>
+						{failure && (
+							<>
+								<Button
+									size='sm'
+									label={t('common:retry')}
+									onPress={() => queue.enqueuePost(post)}
+								/>
+								<Button
+									size='sm'
+									variant='secondary'
+									label={t('common:edit')}
+									onPress={() => navigation.navigate('EditQueuedPost', { post })}
+								/>
+							</>
+						)}
+						<Button
+							size='sm'
+							variant='danger'
+							label={t('common:discard.confirm')}
+							onPress={discardPost}
+						/>
+					</View>
+				</>
+			)}
+		</Card>
+	)
+}

@@ -1,0 +1,23 @@
+import type { Author } from '@core/community/post'
+
+import { useUserBlock } from '../directory/useUserBlock'
+import { useAnonymousBlockControls } from './useAnonymousBlocks'
+
+interface AuthorBlockControls {
+	blockAuthor(): Promise<void>
+	unblockAuthor(): Promise<void>
+}
+
+/** Blocks a named author everywhere, and an anonymous one in the thread. Null for a deleted member. */
+export function useAuthorBlock(postId: string, author: Author): AuthorBlockControls | null {
+	const { blockUser, unblockUser } = useUserBlock(author.kind === 'named' ? author.id : '')
+	const { blockHandle, unblockHandle } = useAnonymousBlockControls()
+
+	if (author.kind === 'deleted') return null
+	if (author.kind === 'named')
+		return { blockAuthor: () => blockUser(author.name), unblockAuthor: unblockUser }
+	return {
+		blockAuthor: () => blockHandle(postId, author.anonHandle),
+		unblockAuthor: () => unblockHandle(postId, author.anonHandle)
+	}
+}

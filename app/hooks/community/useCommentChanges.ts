@@ -1,0 +1,45 @@
+import { useQueryClient } from '@tanstack/react-query'
+
+import type { ApiRequest } from '@core/api/operations'
+import type { PostComment, VisibleComment } from '@core/community/comment'
+
+import { updatePagedItems } from '../usePagedQuery'
+import { useSession } from '../useSession'
+import { COMMUNITY_KEYS, updateCachedPost } from './community-cache'
+
+interface CommentChanges {
+	addComment(comment: Omit<ApiRequest<'createComment'>, 'postId'>): Promise<void>
+	editComment(comment: VisibleComment, body: string): Promise<void>
+	deleteComment(comment: VisibleComment): Promise<void>
+}
+
+/** Each change patches the cache, since refetching a long thread would request every loaded page. */
+export function useCommentChanges(postId: string): CommentChanges {
+	const { callApi } = useSession()
+	const queryClient = useQueryClient()
+
+	function showComment(comment: PostComment, countDelta: number): void {
+		updatePagedItems<PostComment>(
+			queryClient,
+			[...COMMUNITY_KEYS.comments, postId],
+			comments => [...comments.filter(({ id }) => id !== comment.id), comment]
+		)
+		updateCachedPost(queryClient, postId, ({ commentCount }) => ({
+			commentCount: Math.max(0, commentCount + countDelta)
+		}))
+	}
+
+	return {
+		async addComment(comment) {
+			showComment(await callApi('createComment', { ...comment, postId }), 1)
+		},
+		async editComment(comment, body) {
+			await callApi('updateComment', { postId, commentId: comment.id, body })
+			showComment({ ...comment, body, isEdited: true }, 0)
+		},
+		async deleteComment({ id, parentId, sortKey }) {
+			await callApi('deleteComment', { postId, commentId: id })
+			showComment({ id, parentId, sortKey, status: 'deleted' }, -1)
+		}
+	}
+}

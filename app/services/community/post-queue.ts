@@ -1,0 +1,119 @@
+import { type StoreApi, createStore } from 'zustand/vanilla'
+
+import { type ApiError, toApiError } from '@core/api/api-error'
+
+import { retryWithBackoff } from '../connection/retry-with-backoff'
+import type { Session } from '../session/session'
+import { uploadPostImages } from './post.service'
+import {
+	QUEUED_KEY_PREFIX,
+	type UnsentPost,
+	discardUnusedUploads,
+	readUnsentPosts
+} from './unsent-posts'
+
+interface OutgoingPost extends UnsentPost {
+	id: string
+	boardId: string
+}
+
+export interface QueuedPost extends OutgoingPost {
+	/** `waiting` follows a connection error and retries by itself. `failed` follows a refusal. */
+	status: 'sending' | 'waiting' | 'failed'
+	failure: Pick<ApiError, 'code' | 'parameters'> | null
+}
+
+export interface PostQueue {
+	store: StoreApi<{ posts: QueuedPost[] }>
+	/** Resolves once the post is on disk. It replaces a failed post with the same id. */
+	enqueuePost(post: OutgoingPost): Promise<void>
+	discardPost(post: QueuedPost): Promise<void>
+}
+
+async function publishPost(session: Session, post: QueuedPost, signal: AbortSignal): Promise<void> {
+	const { id: postId, boardId, title, body, isAnonymous } = post
+	const imagePaths = await uploadPostImages(session, post.uploads, signal)
+	if (!signal.aborted)
+		await session.callApi('createPost', {
+			postId,
+			boardId,
+			title,
+			body,
+			isAnonymous,
+			imagePaths
+		})
+}
+
+/** Resumes the posts on disk. A published post leaves the queue once `onPublished` has resolved. */
+export function startPostQueue(session: Session, onPublished: () => Promise<unknown>): PostQueue {
+	const { connection, storage } = session
+	const store: PostQueue['store'] = createStore(() => ({ posts: [] as QueuedPost[] }))
+	const controllers = new Map<string, AbortController>()
+
+	function showPost(post: QueuedPost): void {
+		const postsById = new Map(store.getState().posts.map(other => [other.id, other]))
+		store.setState({ posts: [...postsById.set(post.id, post).values()] })
+	}
+
+	async function savePost(post: QueuedPost): Promise<void> {
+		await storage.writeValue(QUEUED_KEY_PREFIX + post.id, post)
+		showPost(post)
+	}
+
+	async function discardPost({ id, uploads }: QueuedPost): Promise<void> {
+		controllers.get(id)?.abort()
+		controllers.delete(id)
+		store.setState(({ posts }) => ({ posts: posts.filter(post => post.id !== id) }))
+		await storage.removeValue(QUEUED_KEY_PREFIX + id)
+		await discardUnusedUploads(session, uploads)
+	}
+
+	async function deliverPost(post: QueuedPost, signal: AbortSignal): Promise<void> {
+		try {
+			await retryWithBackoff(() => publishPost(session, post, signal), {
+				connection,
+				signal,
+				onRetry: () => showPost({ ...post, status: 'waiting' })
+			})
+		} catch (error) {
+			const { code, parameters } = toApiError(error)
+			if (!signal.aborted)
+				await savePost({ ...post, status: 'failed', failure: { code, parameters } })
+			return
+		}
+		if (session.signal.aborted) return
+		await onPublished()
+		await discardPost(post)
+	}
+
+	function startDelivery(post: QueuedPost): void {
+		if (session.signal.aborted) return
+		const controller = new AbortController()
+		controllers.set(post.id, controller)
+		// After a storage error the post is still queued on disk, and the next start settles it.
+		deliverPost(post, controller.signal).catch(error =>
+			console.warn(`Saving the outcome of postId=${post.id} failed`, error)
+		)
+	}
+
+	async function restorePosts(): Promise<void> {
+		const posts = await readUnsentPosts<QueuedPost>(session, QUEUED_KEY_PREFIX)
+		posts.forEach(showPost)
+		posts.filter(post => post.status !== 'failed').forEach(startDelivery)
+	}
+
+	session.signal.addEventListener('abort', () =>
+		controllers.forEach(controller => controller.abort())
+	)
+	restorePosts().catch(error => console.warn('Reading the queued posts failed', error))
+
+	return {
+		store,
+		discardPost,
+		async enqueuePost(outgoingPost) {
+			const post: QueuedPost = { ...outgoingPost, status: 'sending', failure: null }
+			await savePost(post)
+			startDelivery(post)
+		}
+	}
+}

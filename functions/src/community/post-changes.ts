@@ -1,0 +1,116 @@
+import { ApiError } from '@core/api/api-error'
+import type { ApiInput } from '@core/api/operations'
+import { getBoard } from '@core/community/board'
+import { isAnonymityRequired } from '@core/community/posting-policy'
+
+import { prepareUploadAttachment } from '../media/upload-attachment'
+import { deleteUploads, releaseUploads } from '../media/upload-removal'
+import { assertNotBanned } from '../moderation/posting-ban'
+import type { RequestContext, ServerContext } from '../platform/context'
+import { deleteMatches } from '../platform/documents'
+import { retryOnConflict } from '../platform/retry-on-conflict'
+import {
+	type PostRecord,
+	assertIsAuthor,
+	buildContentFields,
+	buildPostRecord,
+	findPost,
+	getPostReference,
+	getReadablePost
+} from './post-record'
+import { assertCanPost } from './posting-access'
+
+export function createPost(
+	context: RequestContext,
+	{ postId, ...fields }: ApiInput<'createPost'>
+): Promise<void> {
+	const { caller, firestore } = context
+	const board = getBoard(fields.boardId)
+
+	return retryOnConflict(async () => {
+		const storedPost = await findPost(firestore, postId)
+		if (storedPost?.authorId === caller.id) return
+		if (storedPost) throw new ApiError('conflict', `postId=${postId} is in use`)
+
+		const [attachUploads] = await Promise.all([
+			prepareUploadAttachment(context, 'post', fields.imagePaths),
+			assertCanPost(context, board)
+		])
+		const post = buildPostRecord({
+			...fields,
+			id: postId,
+			authorId: caller.id,
+			isAnonymous: fields.isAnonymous || isAnonymityRequired(board),
+			createdAt: context.getTime()
+		})
+		const batch = firestore.batch().create(getPostReference(firestore, postId), post)
+		attachUploads(batch)
+		await batch.commit()
+	})
+}
+
+export function updatePost(
+	context: RequestContext,
+	{ postId, ...content }: ApiInput<'updatePost'>
+): Promise<void> {
+	const { firestore } = context
+
+	return retryOnConflict(async () => {
+		const [post] = await Promise.all([
+			getReadablePost(context, postId),
+			assertNotBanned(context)
+		])
+		assertIsAuthor(context, post)
+		const addedPaths = content.imagePaths.filter(path => !post.imagePaths.includes(path))
+		const removedPaths = post.imagePaths.filter(path => !content.imagePaths.includes(path))
+		const attachUploads = await prepareUploadAttachment(context, 'post', addedPaths)
+
+		const changes = { ...buildContentFields(content), isEdited: true }
+		const batch = firestore
+			.batch()
+			.update(getPostReference(firestore, postId), changes, post.precondition)
+		attachUploads(batch)
+		releaseUploads(context, batch, removedPaths)
+		await batch.commit()
+		await deleteUploads(context, removedPaths)
+	})
+}
+
+/**
+ * Erases the post's content, comments and likes. An empty record stays, so that a late retry of
+ * `createPost` cannot restore it. Repeating it completes an interrupted run.
+ */
+export async function removePost(context: ServerContext, postId: string): Promise<void> {
+	const { firestore } = context
+	const reference = getPostReference(firestore, postId)
+	const erasedFields: Partial<PostRecord> = {
+		...buildContentFields({ title: '', body: '', imagePaths: [] }),
+		status: 'deleted',
+		handleOwnerIds: [],
+		anonymousBlocks: [],
+		blockerIds: []
+	}
+
+	await retryOnConflict(async () => {
+		const post = await findPost(firestore, postId)
+		if (!post || post.status === 'deleted') return
+		const batch = firestore.batch().update(reference, erasedFields, post.precondition)
+		releaseUploads(context, batch, post.imagePaths)
+		await batch.commit()
+		await deleteUploads(context, post.imagePaths)
+	})
+	await Promise.all([
+		deleteMatches(reference.collection('comments')),
+		deleteMatches(reference.collection('likes'))
+	])
+}
+
+export async function deletePost(
+	context: RequestContext,
+	{ postId }: ApiInput<'deletePost'>
+): Promise<void> {
+	const post = await findPost(context.firestore, postId)
+	if (!post) return
+	assertIsAuthor(context, post)
+	await removePost(context, postId)
+}
