@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import type { ApiErrorCode } from '@core/api/error-codes'
+import type { Conversation } from '@core/messaging/conversation'
 import { messageContentSchema } from '@core/messaging/envelope'
 
 import { stagedUploadSchema } from '../media/upload.service'
@@ -48,4 +49,22 @@ export function writeOutboxEntry(storage: EncryptedStorage, entry: OutboxEntry):
 
 export function removeOutboxEntry(storage: EncryptedStorage, entryId: string): Promise<void> {
 	return storage.removeValue(KEY_PREFIX + entryId)
+}
+
+export function findNewestEntry(
+	entries: OutboxEntry[],
+	conversationId: string
+): OutboxEntry | null {
+	return (
+		entries.filter(({ conversationIds }) => conversationIds.includes(conversationId)).at(-1) ??
+		null
+	)
+}
+
+/** Returns the time of the conversation's latest sent or queued message, or 0 when it has none. */
+export function getActivityTime(
+	{ id, lastActivityAt }: Conversation,
+	entries: OutboxEntry[]
+): number {
+	return Math.max(lastActivityAt, findNewestEntry(entries, id)?.createdAt ?? 0)
 }

@@ -1,30 +1,15 @@
 import { type StoreApi, createStore } from 'zustand/vanilla'
 
-import type { ApiError } from '@core/api/api-error'
 import type { Conversation } from '@core/messaging/conversation'
-import { type EncryptedMessage, type Message, isEncryptedMessage } from '@core/messaging/message'
-import { getMessagePosition, isAfter } from '@core/messaging/sort-position'
+import { type EncryptedMessage, isEncryptedMessage } from '@core/messaging/message'
+import { getMessagePosition } from '@core/messaging/sort-position'
 
-import { toStoredRow, toUnsentRow } from './event-rows'
-import { insertKeyChangeRows } from './key-change-rows'
 import { createListDecryptor } from './message-decryptor'
 import type { Messenger } from './messenger'
-import { layOutRows, reuseUnchangedRows } from './timeline-layout'
 import { watchMessages } from './timeline-messages'
-import { getUnreadRange, watchReadState } from './timeline-read-state'
-import type { EventRow, TimelineRow } from './timeline-row'
+import { watchReadState } from './timeline-read-state'
+import { type TimelineSources, type TimelineState, buildTimelineState } from './timeline-state'
 import { startWhisperCountdown } from './whisper-countdown'
-
-export interface TimelineState {
-	/** Oldest first. Unsent messages come last. */
-	rows: TimelineRow[]
-	/** False until the server's first snapshot. */
-	isSynced: boolean
-	hasOlderPage: boolean
-	/** Whether older messages exist that only an earlier device of this account could read. */
-	hasUnavailableHistory: boolean
-	error: ApiError | null
-}
 
 export interface Timeline {
 	conversationId: string
@@ -36,10 +21,6 @@ export interface Timeline {
 	openWhisper(messageId: string): Promise<void>
 	deleteForMe(messageId: string): Promise<void>
 	deleteForEveryone(messageId: string): Promise<void>
-}
-
-function hasBodyStatus(row: EventRow, status: 'otherDevice' | 'notMember'): boolean {
-	return row.type === 'message' && row.body.status === status
 }
 
 /** Follows one conversation of any type until `signal` aborts. Opening it reads one page. */
@@ -62,79 +43,24 @@ export function openTimeline(
 	const seenIds = new Set(initialConversation.recentlyDeletedIds)
 	let conversation = initialConversation
 
-	/** An opened whisper counts as expired until the server's time is known. */
-	function getEndTime({ expiresAt }: EncryptedMessage): number | null {
-		return expiresAt === null ? null : (countdown?.toDeviceTime(expiresAt) ?? 0)
-	}
-
-	function isVisible(message: Message): boolean {
-		const { nextPageCursor } = messages.store.getState()
-		if (nextPageCursor && isAfter(nextPageCursor, getMessagePosition(message))) return false
-		if (
-			message.deletedFor.includes(userId) ||
-			conversation.recentlyDeletedIds.includes(message.id)
-		)
-			return false
-		return !isEncryptedMessage(message) || (getEndTime(message) ?? Infinity) > Date.now()
-	}
-
-	function buildStoredRows(): EventRow[] {
-		const visibleMessages = messages.store.getState().items.filter(isVisible).reverse()
-		const readableMessages = visibleMessages
-			.filter(isEncryptedMessage)
-			.filter(
-				({ senderId, expiresAt }) => !isWhisper || senderId === userId || expiresAt !== null
-			)
-		const context = {
-			userId,
-			isWhisper,
-			getEndTime,
-			bodies: decryptMessages(readableMessages),
-			peerReadPosition: readState.getState().peerReadPosition
-		}
-		return visibleMessages.map(message => toStoredRow(message, context))
-	}
-
-	function buildUnsentRows(): EventRow[] {
-		const { items } = messages.store.getState()
+	function readSources(): TimelineSources {
 		const { entries, deliveredEntries } = outbox.store.getState()
-		return [...deliveredEntries.filter(({ id }) => !seenIds.has(id)), ...entries]
-			.filter(({ conversationIds }) => conversationIds.includes(conversationId))
-			.filter(({ id }) => !items.some(message => message.id === id))
-			.map(entry => toUnsentRow(entry, userId))
-	}
-
-	function buildState(previousRows: TimelineRow[]): TimelineState {
-		const { isSynced, nextPageCursor, error } = messages.store.getState()
-		const storedRows = buildStoredRows()
-		const hasUnavailableHistory = storedRows.some(row => hasBodyStatus(row, 'otherDevice'))
-		const availableRows = storedRows.filter(
-			row => !hasBodyStatus(row, 'otherDevice') && !hasBodyStatus(row, 'notMember')
-		)
-
-		const eventRows = [
-			...insertKeyChangeRows(
-				availableRows,
-				conversation,
-				userId,
-				contactKeys.store.getState()
-			),
-			...buildUnsentRows()
-		]
 		return {
-			rows: reuseUnchangedRows(
-				layOutRows(eventRows, getUnreadRange(readState.getState())),
-				previousRows
-			),
-			isSynced,
-			hasOlderPage: nextPageCursor !== null && !hasUnavailableHistory,
-			hasUnavailableHistory,
-			error
+			userId,
+			conversation,
+			decryptMessages,
+			messages: messages.store.getState(),
+			outboxEntries: [...deliveredEntries.filter(({ id }) => !seenIds.has(id)), ...entries],
+			readState: readState.getState(),
+			contacts: contactKeys.store.getState(),
+			// An opened whisper counts as expired until the server's time is known.
+			getEndTime: ({ expiresAt }) =>
+				expiresAt === null ? null : (countdown?.toDeviceTime(expiresAt) ?? 0)
 		}
 	}
 
 	function refreshState(): void {
-		if (!signal.aborted) store.setState(({ rows }) => buildState(rows))
+		if (!signal.aborted) store.setState(({ rows }) => buildTimelineState(readSources(), rows))
 	}
 
 	function handleConversationChange(): void {
@@ -155,7 +81,7 @@ export function openTimeline(
 	}
 
 	contactKeys.recordKeyVersions(conversation.keyVersions)
-	const store = createStore(() => buildState([]))
+	const store = createStore(() => buildTimelineState(readSources(), []))
 
 	messages.store.subscribe(({ items }) => {
 		items.forEach(({ id }) => seenIds.add(id))

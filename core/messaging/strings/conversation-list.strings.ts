@@ -10,6 +10,7 @@ export const conversationListStrings = defineStrings({
 			title: 'Messages',
 			search: 'Search conversations',
 			closeSearch: 'Close search',
+			scanOlder: 'Look in older conversations',
 			pinned: 'Pinned',
 			muted: 'Muted',
 			filters: { all: 'All', unread: 'Unread', group: 'Groups', whisper: 'Whispers' }
@@ -69,6 +70,7 @@ export const conversationListStrings = defineStrings({
 			title: '메시지',
 			search: '대화 검색',
 			closeSearch: '검색 닫기',
+			scanOlder: '이전 대화에서 더 찾기',
 			pinned: '고정됨',
 			muted: '알림 꺼짐',
 			filters: { all: '전체', unread: '안 읽음', group: '그룹', whisper: '위스퍼' }

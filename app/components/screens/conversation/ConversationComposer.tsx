@@ -58,22 +58,26 @@ export function ConversationComposer({
 	return peerId === null ? (
 		composer
 	) : (
-		<PeerAvailabilityGate peerId={peerId}>{composer}</PeerAvailabilityGate>
+		<PeerAvailabilityGate peerId={peerId} isDeleted={!conversation.memberIds.includes(peerId)}>
+			{composer}
+		</PeerAvailabilityGate>
 	)
 }
 
 function PeerAvailabilityGate({
 	peerId,
+	isDeleted,
 	children
 }: {
 	peerId: string
+	isDeleted: boolean
 	children: ReactElement
 }): ReactElement {
 	const { t } = useTranslation(['messaging', 'directory'])
 	const { data: profile } = useProfileQuery(peerId)
 	const { isBlocked, unblockUser } = useUserBlock(peerId)
 
-	if (profile === null)
+	if (isDeleted || profile === null)
 		return (
 			<ComposerLock
 				icon={UserX}

@@ -129,7 +129,10 @@ function PairHeader({
 	]
 	const subtitleProps =
 		whisperTtlSec === null
-			? { subtitle: profile && getSubtitle(profile), subtitleIcon: BadgeCheck }
+			? {
+					subtitle: profile && getSubtitle({ ...profile, affiliation: '' }),
+					subtitleIcon: BadgeCheck
+				}
 			: { subtitle: t('whisper.title') }
 
 	return (

@@ -59,7 +59,13 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
 			scrollEventThrottle: 100,
 			onScroll: ({ nativeEvent }) =>
 				setIsAwayFromLatest(nativeEvent.contentOffset.y > FOLLOW_DISTANCE),
-			onScrollToIndexFailed: () => setFailedScrollCount(count => count + 1)
+			onScrollToIndexFailed({ averageItemLength, index }) {
+				listRef.current?.scrollToOffset({
+					offset: averageItemLength * index,
+					animated: false
+				})
+				setFailedScrollCount(count => count + 1)
+			}
 		}
 	}
 }

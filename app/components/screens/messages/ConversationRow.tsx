@@ -15,6 +15,7 @@ import { useMessenger } from '@/hooks/messaging/useMessenger'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useFormat } from '@/hooks/useFormat'
 import { usePreferences } from '@/hooks/usePreferences'
+import { getActivityTime } from '@/services/messaging/outbox-entry'
 
 import { useConversationPreview } from './useConversationPreview'
 
@@ -29,14 +30,18 @@ export const ConversationRow = memo(function ConversationRow({
 	conversation,
 	onLongPress
 }: ConversationRowProps): ReactElement {
-	const { id, lastActivityAt, whisperTtlSec } = conversation
+	const { id, whisperTtlSec } = conversation
 	const { t } = useTranslation('messaging')
 	const { formatListTime } = useFormat()
 	const { pinnedConversationIds, mutedConversationIds } = usePreferences()
 	const navigation = useAppNavigation()
 	const title = useConversationTitle(conversation)
 	const { text, prefix } = useConversationPreview(conversation)
-	const unreadCount = useStore(useMessenger().unreadCounts, counts => counts[id]?.count ?? 0)
+	const { outbox, unreadCounts } = useMessenger()
+	const activityTime = useStore(outbox.store, ({ entries }) =>
+		getActivityTime(conversation, entries)
+	)
+	const unreadCount = useStore(unreadCounts, counts => counts[id]?.count ?? 0)
 
 	return (
 		<Touchable
@@ -73,9 +78,9 @@ export const ConversationRow = memo(function ConversationRow({
 							accessibilityLabel={t('list.muted')}
 						/>
 					)}
-					{lastActivityAt > 0 && (
+					{activityTime > 0 && (
 						<Text variant='caption' tone='muted' className='ml-auto pl-1'>
-							{formatListTime(lastActivityAt)}
+							{formatListTime(activityTime)}
 						</Text>
 					)}
 				</View>

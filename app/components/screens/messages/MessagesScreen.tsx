@@ -8,7 +8,7 @@ import type { Conversation } from '@core/messaging/conversation'
 import { HomeHeader, PagedList, Screen } from '@/components/layout'
 import { useConversationFlagActions } from '@/components/messaging/useConversationFlagActions'
 import { NotificationBell } from '@/components/notifications/NotificationBell'
-import { ActionSheet, IconButton, SearchField } from '@/components/ui'
+import { ActionSheet, Button, IconButton, SearchField } from '@/components/ui'
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle'
 import { type SheetVisibility, useSheetSubject } from '@/hooks/messaging/useSheetSubject'
 import { useToday } from '@/hooks/useToday'
@@ -27,6 +27,14 @@ export function MessagesScreen(): ReactElement {
 	const query = useConversationListQuery(isSearching ? 'all' : filter, searchText ?? '')
 	const { subject, openSheet, sheetProps } = useSheetSubject<Conversation>()
 	const today = useToday()
+	const scanButton = query.scanOlderConversations && (
+		<Button
+			variant='ghost'
+			label={t('list.scanOlder')}
+			onPress={query.scanOlderConversations}
+			className='mt-2'
+		/>
+	)
 
 	return (
 		<Screen>
@@ -69,7 +77,13 @@ export function MessagesScreen(): ReactElement {
 						<ConversationListHeader filter={filter} onChangeFilter={setFilter} />
 					)
 				}
-				empty={<EmptyConversationList view={isSearching ? 'search' : filter} />}
+				footer={scanButton}
+				empty={
+					<>
+						<EmptyConversationList view={isSearching ? 'search' : filter} />
+						{scanButton}
+					</>
+				}
 			/>
 			{subject && <ConversationRowSheet conversation={subject} {...sheetProps} />}
 		</Screen>

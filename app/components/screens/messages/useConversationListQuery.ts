@@ -1,5 +1,5 @@
 import { getChoseong } from 'es-hangul'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
@@ -12,12 +12,19 @@ import { useMessenger } from '@/hooks/messaging/useMessenger'
 import { useIsOffline } from '@/hooks/useIsOffline'
 import type { PagedQuery } from '@/hooks/usePagedQuery'
 import { usePreferences } from '@/hooks/usePreferences'
+import { CONVERSATION_PAGE_SIZE } from '@/services/messaging/conversation-list'
+import { getActivityTime } from '@/services/messaging/outbox-entry'
 
 export const CONVERSATION_FILTERS = ['all', 'unread', 'group', 'whisper'] as const
 export type ConversationFilter = (typeof CONVERSATION_FILTERS)[number]
 
-/** With fewer rows the list may not scroll, so it could not ask for the next page itself. */
-const MIN_SCROLLABLE_ROW_COUNT = 12
+/** Filters and search run on the device. They read this many conversations, and more on request. */
+const SCAN_STEP_COUNT = 4 * CONVERSATION_PAGE_SIZE
+
+interface ConversationListQuery extends PagedQuery<Conversation> {
+	/** Null unless older conversations that might match have not been read. */
+	scanOlderConversations: (() => void) | null
+}
 
 function useNameMatcher(
 	conversations: Conversation[],
@@ -42,7 +49,7 @@ function useNameMatcher(
 export function useConversationListQuery(
 	filter: ConversationFilter,
 	searchText: string
-): PagedQuery<Conversation> {
+): ConversationListQuery {
 	const { conversations, drafts, outbox, unreadCounts } = useMessenger()
 	const { items, isSynced, isLoadingMore, nextPageCursor, error } = useStore(conversations.store)
 	const { entries } = useStore(outbox.store)
@@ -55,13 +62,6 @@ export function useConversationListQuery(
 	const matchesName = useNameMatcher(items, searchText)
 	const isOffline = useIsOffline()
 
-	const queueTimes = new Map(
-		entries.flatMap(({ conversationIds, createdAt }) =>
-			conversationIds.map(id => [id, createdAt] as const)
-		)
-	)
-	const getActivityTime = ({ id, lastActivityAt }: Conversation): number =>
-		Math.max(lastActivityAt, queueTimes.get(id) ?? 0)
 	const getPinRank = ({ id }: Conversation): number =>
 		pinnedConversationIds.includes(id) ? 0 : 1
 
@@ -72,19 +72,23 @@ export function useConversationListQuery(
 
 	const matches = items
 		.filter(
-			conversation => getActivityTime(conversation) > 0 || draftIds.includes(conversation.id)
+			conversation =>
+				getActivityTime(conversation, entries) > 0 || draftIds.includes(conversation.id)
 		)
 		.filter(conversation => matchesFilter(conversation) && matchesName(conversation))
 		.sort(
 			(first, second) =>
 				getPinRank(first) - getPinRank(second) ||
-				getActivityTime(second) - getActivityTime(first)
+				getActivityTime(second, entries) - getActivityTime(first, entries)
 		)
 
-	const shouldLoadMore = matches.length < MIN_SCROLLABLE_ROW_COUNT && !isOffline
+	const isNarrowed = filter !== 'all' || searchText.trim() !== ''
+	const [scanLimit, setScanLimit] = useState(SCAN_STEP_COUNT)
+	const canScan = isNarrowed && !isOffline && nextPageCursor !== null
+	const isScanning = canScan && items.length < scanLimit
 	useEffect(() => {
-		if (shouldLoadMore && nextPageCursor) void conversations.loadMore()
-	}, [conversations, shouldLoadMore, nextPageCursor])
+		if (isScanning) void conversations.loadMore()
+	}, [conversations, isScanning, nextPageCursor])
 
 	const hasNoData = !isSynced && items.length === 0
 	return {
@@ -96,7 +100,11 @@ export function useConversationListQuery(
 				? new ApiError('offline', 'No conversation list is cached')
 				: error,
 		updatedAt: 0,
-		loadMore: conversations.loadMore,
+		loadMore() {
+			if (!isNarrowed || isScanning) void conversations.loadMore()
+		},
+		scanOlderConversations:
+			canScan && !isScanning ? () => setScanLimit(items.length + SCAN_STEP_COUNT) : null,
 		refresh: async () => conversations.restartListener()
 	}
 }

@@ -12,6 +12,7 @@ import {
 	useNoticeText
 } from '@/hooks/messaging/useMessageSummary'
 import { useMessenger } from '@/hooks/messaging/useMessenger'
+import { findNewestEntry } from '@/services/messaging/outbox-entry'
 
 interface ConversationPreview {
 	text: string
@@ -27,9 +28,7 @@ export function useConversationPreview({
 	const { drafts, outbox, previews, session } = useMessenger()
 	const summarizeBody = useMessageSummary()
 	const draft = useStore(drafts, state => summarizeText(state[id] ?? ''))
-	const unsentEntry = useStore(outbox.store, ({ entries }) =>
-		entries.filter(({ conversationIds }) => conversationIds.includes(id)).at(-1)
-	)
+	const unsentEntry = useStore(outbox.store, ({ entries }) => findNewestEntry(entries, id))
 	const body = useStore(previews, state => state[id])
 
 	const isOwn = lastMessage?.senderId === session.userId

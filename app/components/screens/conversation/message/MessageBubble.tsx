@@ -20,13 +20,16 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactElement {
 	const { openMessageOptions, whisperTtlSec } = useTimelineContext()
 	const summarizeBody = useMessageSummary()
 	const content = body.status === 'decrypted' ? body.content : null
+	const isBarePhoto = !!content?.image && content.text === '' && content.replyToId === null
+	const fillClass = isOwn ? 'bg-primary' : 'bg-surface-elevated'
 
 	return (
 		<LongPressArea onLongPress={() => openMessageOptions(row)}>
 			<View
 				className={cn(
 					'max-w-full overflow-hidden rounded-card',
-					isOwn ? 'rounded-br bg-primary' : 'rounded-bl bg-surface-elevated',
+					isOwn ? 'rounded-br' : 'rounded-bl',
+					isBarePhoto ? 'border border-border' : fillClass,
 					content?.image && 'w-[250px]'
 				)}
 			>
@@ -35,7 +38,11 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactElement {
 					accessible
 					accessibilityActions={[{ name: 'longpress', label: t('message.options') }]}
 					onAccessibilityAction={() => openMessageOptions(row)}
-					className='gap-1 px-3 py-2'
+					className={
+						isBarePhoto
+							? cn('absolute bottom-2 right-2 rounded-full px-2 py-1', fillClass)
+							: 'gap-1 px-3 py-2'
+					}
 				>
 					{!!content?.replyToId && (
 						<MessageQuote messageId={content.replyToId} isOnPrimary={isOwn} />

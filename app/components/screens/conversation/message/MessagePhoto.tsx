@@ -53,7 +53,7 @@ export function MessagePhoto({
 				/>
 			</Touchable>
 			{row.status === 'sending' && (
-				<View className='absolute inset-x-3 bottom-3 rounded-full bg-surface p-1'>
+				<View className='absolute inset-x-3 top-3 rounded-full bg-surface p-1'>
 					<ProgressBar
 						value={uploadedFraction}
 						accessibilityLabel={t('message.uploading')}
