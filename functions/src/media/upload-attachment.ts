@@ -78,12 +78,3 @@ export function attachUserUpload(
 		return true
 	})
 }
-
-/** A record that a client wrote can name any path, so its author's claim needs this check. */
-export async function isUploadOwner(
-	context: ServerContext,
-	userId: string,
-	path: string
-): Promise<boolean> {
-	return toUploadRecord(await getUploadReference(context, path).get())?.ownerId === userId
-}
