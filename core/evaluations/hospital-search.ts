@@ -1,4 +1,4 @@
-import type { Page } from '../api/page'
+import type { Cursor, Page } from '../api/page'
 import { LIMITS } from '../limits'
 import { getBigrams } from '../text/search'
 import { normalizeHospitalName } from '../text/text'
@@ -10,16 +10,25 @@ export function getHospitalSearchTerms(hospitalKey: string): string[] {
 	return [...getBigrams(hospitalKey), ...Array.from(hospitalKey).slice(0, 1)]
 }
 
-/**
- * Reads one page of the rows that hold a term of `searchText`, and keeps those that hold all of it.
- * `term` is null for an empty search. The result can be empty and still have a next page.
- */
+type CandidateReader<Row> = (
+	/** Null for an empty search. */
+	term: string | null,
+	paging: { cursor: Cursor | null; pageSize: number }
+) => Promise<Page<Row>>
+
+/** Reads the rows that hold one term of `searchText`, up to the first page on which a row holds all of it. */
 export async function searchByHospital<Row extends { hospitalKey: string }>(
 	searchText: string,
-	readCandidates: (term: string | null, pageSize: number) => Promise<Page<Row>>
+	cursor: Cursor | null,
+	readCandidates: CandidateReader<Row>
 ): Promise<Page<Row>> {
 	const searchKey = normalizeHospitalName(searchText)
 	const [term = null] = getHospitalSearchTerms(searchKey)
-	const page = await readCandidates(term, term === null ? LIMITS.pageSize : CANDIDATE_PAGE_SIZE)
-	return { ...page, items: page.items.filter(row => row.hospitalKey.includes(searchKey)) }
+	const pageSize = term === null ? LIMITS.pageSize : CANDIDATE_PAGE_SIZE
+	const { items: candidates, nextCursor } = await readCandidates(term, { cursor, pageSize })
+	const items = candidates.filter(row => row.hospitalKey.includes(searchKey))
+
+	return items.length === 0 && nextCursor
+		? searchByHospital(searchText, nextCursor, readCandidates)
+		: { items, nextCursor }
 }

@@ -27,6 +27,11 @@ export interface SurveyResponse {
 
 export type SurveyState = 'draft' | 'open' | 'full' | 'closed'
 
+/** What a moderator sees. */
+export interface SurveyWithState extends Survey {
+	state: SurveyState
+}
+
 /** What a member sees in the list. */
 export interface SurveySummary extends Pick<
 	Survey,

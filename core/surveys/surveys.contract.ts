@@ -4,7 +4,7 @@ import type { DomainContract } from '../api/contract'
 import { type Page, cursorSchema } from '../api/page'
 import { idSchema } from '../id'
 import { answersSchema } from './answers'
-import type { Survey, SurveyForm, SurveyResponse, SurveySummary } from './survey'
+import type { SurveyForm, SurveyResponse, SurveySummary, SurveyWithState } from './survey'
 import { surveyDetailsSchema } from './survey.schema'
 
 const surveyIdInput = z.object({ surveyId: idSchema })
@@ -26,9 +26,9 @@ export const surveysContract = {
 	listSurveys: {
 		access: 'moderator',
 		input: z.object({ cursor: cursorSchema }),
-		output: z.custom<Page<Survey>>()
+		output: z.custom<Page<SurveyWithState>>()
 	},
-	getSurvey: { access: 'moderator', input: surveyIdInput, output: z.custom<Survey>() },
+	getSurvey: { access: 'moderator', input: surveyIdInput, output: z.custom<SurveyWithState>() },
 	listSurveyResponses: {
 		access: 'moderator',
 		input: surveyIdInput.extend({ cursor: cursorSchema }),

@@ -56,7 +56,7 @@ export function fetchEvaluations(
 	cursor: Cursor | null
 ): Promise<Page<HospitalEvaluation>> {
 	const sortField = sortMetric === 'overall' ? 'overallScore' : `scores.${sortMetric}`
-	return searchByHospital(searchText, (term, pageSize) =>
+	return searchByHospital(searchText, cursor, (term, paging) =>
 		fetchPage<HospitalEvaluation>(
 			queryPublishedRows(
 				session,
@@ -64,7 +64,7 @@ export function fetchEvaluations(
 				...(specialty ? [where('specialty', '==', specialty)] : []),
 				...(term ? [where('searchTerms', 'array-contains', term)] : [])
 			),
-			{ orderBy: { [sortField]: 'desc' }, cursor, pageSize }
+			{ orderBy: { [sortField]: 'desc' }, ...paging }
 		)
 	)
 }

@@ -12,14 +12,13 @@ export function listEvaluations(
 	{ firestore }: RequestContext,
 	{ year, specialty, searchText, cursor }: ApiInput<'listEvaluations'>
 ): Promise<Page<HospitalEvaluation>> {
-	return searchByHospital(searchText, (term, pageSize) => {
+	return searchByHospital(searchText, cursor, (term, paging) => {
 		let query: Query = firestore.collection('hospitalEvaluations').where('year', '==', year)
 		if (specialty) query = query.where('specialty', '==', specialty)
 		if (term) query = query.where('searchTerms', 'array-contains', term)
 		return readPage<HospitalEvaluation>(query, {
 			orderBy: { hospitalKey: 'asc' },
-			cursor,
-			pageSize
+			...paging
 		})
 	})
 }
