@@ -1,0 +1,55 @@
+import { addDays, getSeoulDate } from '../time/seoul-date'
+
+/** The types that a moderator publishes. A `job` event follows its posting. */
+export const EDITABLE_EVENT_TYPES = ['conference', 'talk'] as const
+export type EditableEventType = (typeof EDITABLE_EVENT_TYPES)[number]
+
+export const EVENT_TYPES = [...EDITABLE_EVENT_TYPES, 'job'] as const
+export type EventType = (typeof EVENT_TYPES)[number]
+
+export interface EventPeriod {
+	startsAt: number
+	endsAt: number
+}
+
+export interface EventDetails extends EventPeriod {
+	id: string
+	type: EventType
+	title: string
+	/** The venue, or the hospital of a job event. */
+	place: string
+	description: string
+	/** The organiser's page, or `''`. */
+	url: string
+	linkedPostingId: string | null
+}
+
+/** `events/{id}` */
+export interface CalendarEvent extends EventDetails {
+	/** Every Seoul date that the event covers, so that one `array-contains` query lists a day. */
+	dates: string[]
+	/** The first sort key of a day, which keeps job deadlines after conferences and talks. */
+	sortGroup: number
+}
+
+export function getEventPath(eventId: string): string {
+	return `events/${eventId}`
+}
+
+/** `endsAt` is exclusive: an event that ends at midnight does not cover the next date. */
+export function listEventDates({ startsAt, endsAt }: EventPeriod): string[] {
+	const lastDate = getSeoulDate(endsAt - 1)
+	const dates = []
+	for (let date = getSeoulDate(startsAt); date <= lastDate; date = addDays(date, 1)) {
+		dates.push(date)
+	}
+	return dates
+}
+
+export function buildEvent(details: EventDetails): CalendarEvent {
+	return {
+		...details,
+		dates: listEventDates(details),
+		sortGroup: details.type === 'job' ? 1 : 0
+	}
+}
