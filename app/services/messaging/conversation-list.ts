@@ -16,6 +16,8 @@ const STORAGE_KEY = 'conversations'
 const MAX_CACHE_LENGTH = 700_000
 
 export interface ConversationList extends LivePages<Conversation> {
+	/** Whether a list, even an empty one, was restored from disk. */
+	isRestored: boolean
 	findConversation(conversationId: string): Conversation | null
 	/** Adds the result of an operation, unless a listener has already supplied a copy, which is newer. */
 	addConversation(conversation: Conversation): void
@@ -87,10 +89,13 @@ export async function openConversationList(session: Session): Promise<Conversati
 			),
 		signal
 	)
-	pages.store.subscribe(scheduleSave)
+	pages.store.subscribe(({ isSynced, items }) => {
+		if (isSynced || items.length > 0) scheduleSave()
+	})
 
 	const list: ConversationList = {
 		...pages,
+		isRestored: cachedConversations !== null,
 		findConversation: conversationId =>
 			pages.store.getState().items.find(({ id }) => id === conversationId) ?? null,
 		addConversation(conversation) {

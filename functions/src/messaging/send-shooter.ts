@@ -10,7 +10,7 @@ import { DAY_MS } from '@core/time/durations'
 
 import { copyUpload } from '../media/create-upload'
 import { prepareUploadAttachment } from '../media/upload-attachment'
-import { releaseUploads } from '../media/upload-removal'
+import { deleteUploads, releaseUploads } from '../media/upload-removal'
 import type { RequestContext } from '../platform/context'
 import { findRecord } from '../platform/documents'
 import { writePairConversation } from './conversation-records'
@@ -147,9 +147,9 @@ export async function sendShooter(
 	const { caller, firestore } = context
 	const batchReference = firestore.doc(`shooterBatches/${caller.id}_${input.batchId}`)
 
-	const { deliveredIds } = await firestore.runTransaction(async transaction => {
+	const { deliveredIds, isRetry } = await firestore.runTransaction(async transaction => {
 		const existingBatch = await findRecord<ShooterBatch>(batchReference, transaction)
-		if (existingBatch) return existingBatch
+		if (existingBatch) return { ...existingBatch, isRetry: true }
 
 		const copies = await selectDeliverableCopies(context, transaction, input.copies)
 		await deliverCopies(context, transaction, { ...input, copies })
@@ -159,7 +159,8 @@ export async function sendShooter(
 			expiresAt: context.getTime() + BATCH_RECORD_LIFETIME_MS
 		}
 		transaction.create(batchReference, batch)
-		return batch
+		return { ...batch, isRetry: false }
 	})
+	if (input.imagePath !== null && !isRetry) await deleteUploads(context, [input.imagePath])
 	return { deliveredIds }
 }

@@ -180,7 +180,7 @@ describe('shooter', () => {
 		const batchId = await sendShooter(
 			sender.messenger,
 			recipients.map(({ id }) => id),
-			{ text: 'Rounds at 7' }
+			{ text: 'Rounds at 7', image: createPickedImage() }
 		)
 		await waitUntil(async () => expect(await countRows()).toEqual([1, 1]))
 

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { type RefObject, useEffect, useRef, useState } from 'react'
 import type { FlatList, FlatListProps } from 'react-native'
 
 import type { TimelineRow } from '@/services/messaging/timeline-row'
@@ -26,22 +26,21 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
 	const [isAwayFromLatest, setIsAwayFromLatest] = useState(false)
 	// A row can be scrolled to only once the list has measured it.
 	const [failedScrollCount, setFailedScrollCount] = useState(0)
+	const hasScrolledToMarkerRef = useRef(false)
 
 	const markerIndex = rows.findIndex(({ type }) => type === 'unread')
-	const shouldShowMarker = markerIndex !== -1 && failedScrollCount < MAX_SCROLL_ATTEMPT_COUNT
-	const scrollToMarker = useEffectEvent(() => {
-		if (shouldShowMarker)
+	useEffect(() => {
+		if (markerIndex === -1 || hasScrolledToMarkerRef.current) return undefined
+		const timer = setTimeout(() => {
+			hasScrolledToMarkerRef.current = true
 			listRef.current?.scrollToIndex({
 				index: markerIndex,
 				viewPosition: UNREAD_MARKER_POSITION,
 				animated: false
 			})
-	})
-	useEffect(() => {
-		if (!shouldShowMarker) return undefined
-		const timer = setTimeout(scrollToMarker, SCROLL_RETRY_DELAY_MS)
+		}, SCROLL_RETRY_DELAY_MS)
 		return (): void => clearTimeout(timer)
-	}, [shouldShowMarker, failedScrollCount])
+	}, [markerIndex, failedScrollCount])
 
 	const [newestRow] = rows
 	const sendingId =
@@ -64,7 +63,8 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
 					offset: averageItemLength * index,
 					animated: false
 				})
-				setFailedScrollCount(count => count + 1)
+				hasScrolledToMarkerRef.current = failedScrollCount >= MAX_SCROLL_ATTEMPT_COUNT
+				setFailedScrollCount(failedScrollCount + 1)
 			}
 		}
 	}

@@ -90,7 +90,7 @@ export function useConversationListQuery(
 		if (isScanning) void conversations.loadMore()
 	}, [conversations, isScanning, nextPageCursor])
 
-	const hasNoData = !isSynced && items.length === 0
+	const hasNoData = !isSynced && !conversations.isRestored && items.length === 0
 	return {
 		items: matches,
 		isLoading: hasNoData,
