@@ -235,6 +235,10 @@ service cloud.firestore {
 			allow get: if isMember();
 		}
 
+		match /newsChannels/{channelId} {
+			allow read: if isMember();
+		}
+
 		match /newsItems/{itemId} {
 			allow read: if isMember();
 		}

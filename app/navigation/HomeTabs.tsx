@@ -14,6 +14,7 @@ import { JobsScreen } from '@/components/screens/jobs/JobsScreen'
 import { MessagesScreen } from '@/components/screens/messages/MessagesScreen'
 import { MoreScreen } from '@/components/screens/more/MoreScreen'
 import { RecruiterDashboardScreen } from '@/components/screens/recruiter-dashboard/RecruiterDashboardScreen'
+import { usePostQueue } from '@/hooks/community/usePostQueue'
 import { useTotalUnreadCount } from '@/hooks/messaging/useTotalUnreadCount'
 import { useAppLockOffer } from '@/hooks/settings/useAppLockOffer'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
@@ -39,6 +40,8 @@ export function HomeTabs(): ReactElement {
 function MemberTabs(): ReactElement {
 	const { t } = useTranslation('account')
 	const unreadCount = useTotalUnreadCount()
+	// Resumes posts queued before a restart, without waiting for the Community tab to open.
+	usePostQueue()
 
 	return (
 		<TabNavigator>

@@ -1,4 +1,6 @@
 import { accountErrors } from '../account/account.errors'
+import { adsErrors } from '../ads/ads.errors'
+import { calendarErrors } from '../calendar/calendar.errors'
 import { communityErrors } from '../community/community.errors'
 import { deletionErrors } from '../deletion/deletion.errors'
 import { evaluationsErrors } from '../evaluations/evaluations.errors'
@@ -20,7 +22,9 @@ const DOMAIN_ERRORS = [
 	messagingErrors,
 	communityErrors,
 	jobsErrors,
+	calendarErrors,
 	newsErrors,
+	adsErrors,
 	evaluationsErrors,
 	surveysErrors,
 	pointsErrors,

@@ -38,7 +38,11 @@ describe('settings', () => {
 		const app = await renderApp(doctor)
 		await openMoreEntry(app, 'Notifications')
 
-		await pressControl(app, 'Replies to my comments', 'switch')
+		fireEvent(
+			await app.findByRole('switch', { name: 'Replies to my comments' }),
+			'valueChange',
+			false
+		)
 
 		const reference = doctor.context.firestore.doc(`users/${doctor.id}/settings/preferences`)
 		await waitUntil(async () =>
