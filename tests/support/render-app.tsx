@@ -7,6 +7,10 @@ import { createId } from '@core/id'
 import { App } from '@/App'
 import type { AppDependencies } from '@/libs/dependencies'
 
+// Loading the screens takes seconds, which must not count against a query's timeout.
+import '@/navigation/AppNavigator'
+import '@/navigation/app-routes'
+
 import type { TestAccount } from './accounts'
 import { registerCleanup } from './cleanup'
 import { type TestDevice, createSignedInDevice } from './test-device'
@@ -38,23 +42,23 @@ export type TestApp = ReturnType<typeof renderAppOnDevice>
 export function renderAppOnDevice(device: TestDevice) {
 	const appId = createId()
 
-	function start() {
+	function startApp() {
 		act(() => useAppsStore.setState({ [appId]: device.dependencies }))
 	}
 
 	/** Afterwards `device.dependencies` are those that the next `start` uses. */
-	async function stop() {
+	async function stopApp() {
 		act(() => useAppsStore.setState({ [appId]: null }))
 		await device.restart()
 	}
 
-	async function restart() {
-		await stop()
-		start()
+	async function restartApp() {
+		await stopApp()
+		startApp()
 	}
 
 	if (Object.keys(useAppsStore.getState()).length === 0) renderAppList()
-	start()
+	startApp()
 	const queries = within(screen.getByTestId(appId))
 
 	/** Waits until the button can be pressed. */
@@ -62,7 +66,7 @@ export function renderAppOnDevice(device: TestDevice) {
 		fireEvent.press(await queries.findByRole('button', { name, busy: false, disabled: false }))
 	}
 
-	return { ...queries, device, pressButton, start, stop, restart }
+	return { ...queries, device, pressButton, start: startApp, stop: stopApp, restart: restartApp }
 }
 
 /** Renders the app on a new device where `account` is signed in and has its device key. */

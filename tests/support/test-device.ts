@@ -73,6 +73,8 @@ export async function createTestDevice(): Promise<TestDevice> {
 		await waitUntil(() => pendingEncryptionCount === 0)
 		await auth.authStateReady()
 		await deleteApp(auth.app)
+		// Without the SDK's closing request, the emulator keeps evaluating this device's listeners.
+		await network.firestore.waitForIdle()
 	}
 
 	const device: TestDevice = {

@@ -1,9 +1,14 @@
 import { once } from 'node:events'
 import { type AddressInfo, type Socket, connect, createServer } from 'node:net'
+import { setTimeout as waitForDelay } from 'node:timers/promises'
 
 import { LOOPBACK_HOST } from '@dev/ports'
 
 import { registerCleanup } from '../cleanup'
+import { waitUntil } from '../wait-until'
+
+const ACCEPT_DELAY_MS = 10
+const IDLE_TIMEOUT_MS = 500
 
 export interface LoopbackProxy {
 	port: number
@@ -18,6 +23,8 @@ export interface LoopbackProxy {
 	loseResponses(requestPattern?: RegExp): void
 	/** Ends `refuseConnections` and `loseResponses`. */
 	restoreConnections(): void
+	/** Resolves when the requests in flight have finished, or after `IDLE_TIMEOUT_MS`. */
+	waitForIdle(): Promise<void>
 }
 
 /** A TCP proxy between one device and the emulator on `targetPort`. */
@@ -74,6 +81,11 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
 			isRefusing = false
 			isLosingResponses = false
 			lossPattern = null
+		},
+		async waitForIdle() {
+			const deadline = Date.now() + IDLE_TIMEOUT_MS
+			await waitForDelay(ACCEPT_DELAY_MS)
+			await waitUntil(() => clientSockets.size === 0 || Date.now() >= deadline)
 		}
 	}
 }
