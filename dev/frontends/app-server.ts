@@ -7,11 +7,10 @@ import { getPublicHost } from '../network-host'
 import { LOOPBACK_HOST, getPorts } from '../ports'
 import { runProcess, startProcess } from '../runner/child-process'
 import type { ServiceGroup } from '../runner/service-group'
-import { serveDirectory } from './static-server'
+import { serveProjectBuild } from './static-server'
 
 /** NativeWind injects native styles only when the working directory is the project root. */
 const PROJECT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev')
-const EXPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist')
 
 /** Metro takes over the terminal, where it prints the QR code and handles its key commands. */
 export function startMetro(services: ServiceGroup): ChildProcess {
@@ -42,10 +41,9 @@ export function startMetro(services: ServiceGroup): ChildProcess {
 
 /** Exports the browser preview and serves it on Metro's port, from which it derives the others. */
 export async function serveAppExport(services: ServiceGroup): Promise<void> {
-	await runProcess(
-		services,
-		['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY],
-		{ cwd: PROJECT_DIRECTORY, environment: EXPO_ENVIRONMENT }
-	)
-	await serveDirectory(services, EXPORT_DIRECTORY, 'metro')
+	await runProcess(services, ['expo', 'export', '--platform', 'web', '--no-minify'], {
+		cwd: PROJECT_DIRECTORY,
+		environment: EXPO_ENVIRONMENT
+	})
+	await serveProjectBuild(services, PROJECT_DIRECTORY, 'metro')
 }

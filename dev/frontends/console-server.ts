@@ -1,6 +1,6 @@
 import { runProcess, startProcess } from '../runner/child-process'
 import type { ServiceGroup } from '../runner/service-group'
-import { VITE_STDIO, serveDirectory } from './static-server'
+import { VITE_STDIO, serveProjectBuild } from './static-server'
 
 const VITE_FLAGS = ['--config=dev/console/vite.config.ts', '--logLevel=error']
 
@@ -10,5 +10,5 @@ export function startConsole(services: ServiceGroup): void {
 
 export async function serveConsoleBuild(services: ServiceGroup): Promise<void> {
 	await runProcess(services, ['vite', 'build', ...VITE_FLAGS])
-	await serveDirectory(services, 'dev/console/dist', 'console')
+	await serveProjectBuild(services, 'dev/console', 'console')
 }

@@ -9,10 +9,10 @@ import { waitUntilServing } from '../runner/wait-until-serving'
 /** Vite exits when its standard input ends, so it gets a pipe that stays open. */
 export const VITE_STDIO: StdioOptions = ['pipe', 'ignore', 'inherit']
 
-/** Serves a single-page app: an unknown path gets index.html. */
-export async function serveDirectory(
+/** Serves the project's dist/ as a single-page app: an unknown path gets index.html. */
+export async function serveProjectBuild(
 	services: ServiceGroup,
-	directory: string,
+	projectDirectory: string,
 	portName: PortName
 ): Promise<void> {
 	await requireFreePorts([portName])
@@ -21,7 +21,7 @@ export async function serveDirectory(
 		[
 			'vite',
 			'preview',
-			`--outDir=${directory}`,
+			projectDirectory,
 			`--host=${LOOPBACK_HOST}`,
 			`--port=${getPorts()[portName]}`
 		],
