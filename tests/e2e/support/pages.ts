@@ -5,7 +5,7 @@ const IGNORED_MESSAGE_PATTERNS = [
 	// Chromium logs every refused or failed request, including the ones that a test provokes.
 	/^Failed to load resource/,
 	/^WebSocket connection to .* failed/,
-	/@firebase\/firestore.*(transport errored|Could not reach Cloud Firestore backend)/s,
+	/@firebase\/firestore.*(transport errored|RestConnection RPC|Could not reach Cloud Firestore backend)/s,
 	// react-native-web deprecates or lacks these, and phones support them.
 	/^props\.pointerEvents is deprecated/,
 	/^"(shadow|textShadow)\*" style props are deprecated/,
