@@ -70,6 +70,8 @@ describeRules({
 	...buildApiOnlyCases([
 		'auditLogs/{entryId}',
 		'credentials/{credentialId}',
+		'deletionRequests/{userId}',
+		'hiddenProfiles/{userId}',
 		'rateLimits/{subjectHash}',
 		'signInCodes/{addressHash}',
 		'uploads/{uploadId}',

@@ -47,7 +47,7 @@ function createShapedValue(schema: JsonSchema): fc.Arbitrary<unknown> {
 		number: fc.integer(),
 		boolean: fc.boolean()
 	}
-	return valuesByType[schema.type] ?? fc.constant(null)
+	return valuesByType[[schema.type].flat()[0]] ?? fc.constant(null)
 }
 
 /** Generates values of the schema's shape in which some parts are replaced by unexpected values. */
@@ -64,7 +64,7 @@ export function* generateOversizedInputs(
 ): Generator<{ path: (string | number)[]; input: unknown }> {
 	for (const variant of schema.anyOf ?? schema.oneOf ?? schema.allOf ?? [])
 		yield* generateOversizedInputs(variant)
-	if (schema.type === 'string') yield { path: [], input: OVERSIZED_TEXT }
+	if ([schema.type].flat().includes('string')) yield { path: [], input: OVERSIZED_TEXT }
 
 	if (schema.items) {
 		if (schema.maxItems === undefined)
