@@ -54,7 +54,7 @@ export const SPECIALTY_ICONS: Record<Specialty, TonedIcon> = {
 	cardiothoracicSurgery: { icon: HeartPulse, tone: 'danger' },
 	plasticSurgery: { icon: ScanFace, tone: 'info' },
 	anesthesiology: { icon: Syringe, tone: 'success' },
-	obstetricsandGynecology: { icon: Venus, tone: 'danger' },
+	obstetricsAndGynecology: { icon: Venus, tone: 'danger' },
 	pediatrics: { icon: Baby, tone: 'warning' },
 	ophthalmology: { icon: Eye, tone: 'info' },
 	otorhinolaryngology: { icon: Ear, tone: 'primary' },

@@ -59,3 +59,9 @@ export function removeCachedPost(queryClient: QueryClient, postId: string): void
 	)
 	void queryClient.invalidateQueries({ queryKey: COMMUNITY_KEYS.home })
 }
+
+/** A refusal can be the first sign of a ban or a removed club, which the composer should then show. */
+export function invalidatePostingAccess(queryClient: QueryClient): void {
+	void queryClient.invalidateQueries({ queryKey: COMMUNITY_KEYS.postingBan })
+	void queryClient.invalidateQueries({ queryKey: COMMUNITY_KEYS.clubs })
+}

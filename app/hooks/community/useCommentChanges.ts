@@ -5,7 +5,7 @@ import type { PostComment, VisibleComment } from '@core/community/comment'
 
 import { updatePagedItems } from '../usePagedQuery'
 import { useSession } from '../useSession'
-import { COMMUNITY_KEYS, updateCachedPost } from './community-cache'
+import { COMMUNITY_KEYS, invalidatePostingAccess, updateCachedPost } from './community-cache'
 
 interface CommentChanges {
 	addComment(comment: Omit<ApiRequest<'createComment'>, 'postId'>): Promise<void>
@@ -30,8 +30,18 @@ export function useCommentChanges(postId: string): CommentChanges {
 	}
 
 	return {
-		async addComment(comment) {
-			showComment(await callApi('createComment', { ...comment, postId }), 1)
+		async addComment(fields) {
+			try {
+				const comment = await callApi('createComment', { ...fields, postId })
+				showComment(comment, 1)
+				if (comment.status === 'visible' && comment.author.kind === 'anonymous') {
+					const ownAnonHandle = comment.author.anonHandle
+					updateCachedPost(queryClient, postId, () => ({ ownAnonHandle }))
+				}
+			} catch (error) {
+				invalidatePostingAccess(queryClient)
+				throw error
+			}
 		},
 		async editComment(comment, body) {
 			await callApi('updateComment', { postId, commentId: comment.id, body })

@@ -7,7 +7,7 @@ import { type PostQueue, type QueuedPost, startPostQueue } from '@/services/comm
 import type { Session } from '@/services/session/session'
 
 import { useSession } from '../useSession'
-import { invalidatePostLists } from './community-cache'
+import { invalidatePostLists, invalidatePostingAccess } from './community-cache'
 
 // A queue outlives every screen and stops with its session.
 const queuesBySession = new WeakMap<Session, PostQueue>()
@@ -15,7 +15,10 @@ const queuesBySession = new WeakMap<Session, PostQueue>()
 function ensurePostQueue(session: Session, queryClient: QueryClient): PostQueue {
 	const queue =
 		queuesBySession.get(session) ??
-		startPostQueue(session, () => invalidatePostLists(queryClient))
+		startPostQueue(session, () => {
+			invalidatePostingAccess(queryClient)
+			return invalidatePostLists(queryClient)
+		})
 	queuesBySession.set(session, queue)
 	return queue
 }

@@ -44,8 +44,11 @@ async function publishPost(session: Session, post: QueuedPost, signal: AbortSign
 		})
 }
 
-/** Resumes the posts on disk. A published post leaves the queue once `onPublished` has resolved. */
-export function startPostQueue(session: Session, onPublished: () => Promise<unknown>): PostQueue {
+/**
+ * Resumes the posts on disk. `onSettled` runs when the server has accepted or refused a post, and
+ * an accepted post leaves the queue once it has resolved.
+ */
+export function startPostQueue(session: Session, onSettled: () => Promise<unknown>): PostQueue {
 	const { connection, storage } = session
 	const store: PostQueue['store'] = createStore(() => ({ posts: [] as QueuedPost[] }))
 	const controllers = new Map<string, AbortController>()
@@ -76,13 +79,14 @@ export function startPostQueue(session: Session, onPublished: () => Promise<unkn
 				onRetry: () => showPost({ ...post, status: 'waiting' })
 			})
 		} catch (error) {
+			if (signal.aborted) return
 			const { code, parameters } = toApiError(error)
-			if (!signal.aborted)
-				await savePost({ ...post, status: 'failed', failure: { code, parameters } })
+			await savePost({ ...post, status: 'failed', failure: { code, parameters } })
+			await onSettled()
 			return
 		}
 		if (session.signal.aborted) return
-		await onPublished()
+		await onSettled()
 		await discardPost(post)
 	}
 

@@ -20,33 +20,42 @@ import {
 } from './post-record'
 import { assertCanPost } from './posting-access'
 
-export function createPost(
+async function addPost(
 	context: RequestContext,
 	{ postId, ...fields }: ApiInput<'createPost'>
 ): Promise<void> {
 	const { caller, firestore } = context
 	const board = getBoard(fields.boardId)
+	const [attachUploads] = await Promise.all([
+		prepareUploadAttachment(context, 'post', fields.imagePaths),
+		assertCanPost(context, board)
+	])
 
-	return retryOnConflict(async () => {
-		const storedPost = await findPost(firestore, postId)
-		if (storedPost?.authorId === caller.id) return
-		if (storedPost) throw new ApiError('conflict', `postId=${postId} is in use`)
-
-		const [attachUploads] = await Promise.all([
-			prepareUploadAttachment(context, 'post', fields.imagePaths),
-			assertCanPost(context, board)
-		])
-		const post = buildPostRecord({
-			...fields,
-			id: postId,
-			authorId: caller.id,
-			isAnonymous: fields.isAnonymous || isAnonymityRequired(board),
-			createdAt: context.getTime()
-		})
-		const batch = firestore.batch().create(getPostReference(firestore, postId), post)
-		attachUploads(batch)
-		await batch.commit()
+	const post = buildPostRecord({
+		...fields,
+		id: postId,
+		authorId: caller.id,
+		isAnonymous: fields.isAnonymous || isAnonymityRequired(board),
+		createdAt: context.getTime()
 	})
+	const batch = firestore.batch().create(getPostReference(firestore, postId), post)
+	attachUploads(batch)
+	await batch.commit()
+}
+
+export async function createPost(
+	context: RequestContext,
+	input: ApiInput<'createPost'>
+): Promise<void> {
+	try {
+		await addPost(context, input)
+	} catch (error) {
+		// A repeated request fails on the first one's post or uploads, even while that one is running.
+		const storedPost = await findPost(context.firestore, input.postId)
+		if (!storedPost) throw error
+		if (storedPost.authorId !== context.caller.id)
+			throw new ApiError('conflict', `postId=${input.postId} is in use`)
+	}
 }
 
 export function updatePost(

@@ -1,0 +1,118 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { ApiError } from '@core/api/api-error'
+
+import { NO_POSTING_BAN, buildComment, buildPostDetail } from '@tests/support/community-views'
+import { renderScreen } from '@tests/support/render-screen'
+
+import { PostDetailScreen } from './PostDetailScreen'
+
+const NAMED_INPUT_LABEL = 'Comment with my name'
+
+async function renderThread({ post = {}, comments = [], api = {}, user = {} } = {}) {
+	await renderScreen(PostDetailScreen, {
+		params: { postId: 'post' },
+		user,
+		api: {
+			...NO_POSTING_BAN,
+			getPost: () => buildPostDetail(post),
+			listComments: () => ({ items: comments, nextCursor: null }),
+			...api
+		}
+	})
+	await screen.findByText('Night shift handover')
+}
+
+async function pressButton(name) {
+	fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
+}
+
+function sendComment(text) {
+	fireEvent.changeText(screen.getByLabelText(/^Comment (anonymously|with my name)$/), text)
+	return pressButton('Send')
+}
+
+function createCommentStub() {
+	return jest.fn(({ commentId, body }) => buildComment(commentId, { body }))
+}
+
+it('shows a like at once, and takes it back when the request fails', async () => {
+	let rejectRequest
+	await renderThread({
+		api: { setPostLiked: () => new Promise((_, reject) => (rejectRequest = reject)) }
+	})
+
+	fireEvent.press(screen.getByRole('checkbox', { name: '3 likes' }))
+	await screen.findByRole('checkbox', { name: '4 likes', checked: true })
+	rejectRequest(new ApiError('unavailable', 'Injected failure'))
+
+	expect(
+		await screen.findByRole('checkbox', { name: '3 likes', checked: false })
+	).toBeOnTheScreen()
+})
+
+it('sends an anonymous reply', async () => {
+	const createComment = createCommentStub()
+	await renderThread({ comments: [buildComment('first')], api: { createComment } })
+
+	await pressButton('Reply to Anon 2')
+	fireEvent.press(screen.getByRole('switch', { name: 'Anonymous' }))
+	await sendComment('Could you share it?')
+
+	await screen.findByRole('heading', { name: '1 comment' })
+	expect(screen.getByText('Could you share it?')).toBeOnTheScreen()
+	expect(createComment.mock.calls).toMatchObject([
+		[{ repliedCommentId: 'first', isAnonymous: true }]
+	])
+})
+
+it('gives back the text of a failed comment, and resends it under the same id', async () => {
+	const createComment = createCommentStub().mockRejectedValueOnce(
+		new ApiError('unavailable', 'Injected failure')
+	)
+	await renderThread({ api: { createComment } })
+
+	await sendComment('Thank you')
+	await screen.findByText(/could not reach Wardroom/)
+	expect(screen.getByLabelText(NAMED_INPUT_LABEL)).toHaveDisplayValue('Thank you')
+	await pressButton('Send')
+
+	await waitFor(() => expect(createComment).toHaveBeenCalledTimes(2))
+	expect(createComment.mock.calls[1]).toEqual(createComment.mock.calls[0])
+})
+
+it('keeps a comment with a resident registration number when the warning is declined', async () => {
+	await renderThread()
+
+	await sendComment('900101-1234567')
+	await screen.findByText('This looks like a resident registration number')
+	await pressButton('Keep editing')
+
+	expect(await screen.findByLabelText(NAMED_INPUT_LABEL)).toHaveDisplayValue('900101-1234567')
+})
+
+it('starts anonymous in a thread where the member has a handle', async () => {
+	await renderThread({ post: { ownAnonHandle: 2 } })
+
+	expect(screen.getByRole('switch', { name: 'Anonymous' })).toBeChecked()
+})
+
+it("replaces a student's composer on a field board with the reason", async () => {
+	await renderThread({ user: { role: 'student', specialty: null } })
+
+	expect(screen.getByText(/Students can take part in the anonymous board/)).toBeOnTheScreen()
+	expect(screen.queryByRole('button', { name: 'Send' })).toBeNull()
+})
+
+it("blocks an anonymous commenter by the thread's handle", async () => {
+	const blockAnonymousAuthor = jest.fn()
+	await renderThread({ comments: [buildComment('first')], api: { blockAnonymousAuthor } })
+
+	await pressButton('Options for the comment by Anon 2')
+	await pressButton('Block Anon 2')
+	await pressButton('Block')
+
+	await waitFor(() =>
+		expect(blockAnonymousAuthor).toHaveBeenCalledWith({ postId: 'post', anonHandle: 2 })
+	)
+})

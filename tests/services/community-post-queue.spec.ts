@@ -1,0 +1,113 @@
+import { getFieldBoardId } from '@core/community/board'
+import { createId } from '@core/id'
+
+import { getImageBytes } from '@/libs/image/picked-image'
+import { startPostQueue } from '@/services/community/post-queue'
+import { discardUnusedUploads, getPostDraftKey } from '@/services/community/unsent-posts'
+import { readStagedFile, stageUpload } from '@/services/media/upload.service'
+
+import { createVerifiedDoctor } from '@tests/support/accounts'
+import { FIELD_BOARD_ID } from '@tests/support/community'
+import { createSharedServerContext } from '@tests/support/server-context'
+import { openDeviceSession, openTestSession } from '@tests/support/test-session'
+import { createPickedImage } from '@tests/support/uploads'
+import { waitUntil } from '@tests/support/wait-until'
+
+let author, device, session, queue, post
+
+function stageImage() {
+	return stageUpload(session, 'post', getImageBytes(createPickedImage()))
+}
+
+function waitForStatuses(statuses) {
+	return waitUntil(() =>
+		expect(queue.store.getState().posts.map(({ status }) => status)).toEqual(statuses)
+	)
+}
+
+async function listPublishedPosts() {
+	return (await author.callApi('listMyPosts', {})).items
+}
+
+beforeEach(async () => {
+	author = await createVerifiedDoctor(createSharedServerContext())
+	;({ device, session } = await openTestSession(author))
+	queue = startPostQueue(session, async () => {})
+	post = {
+		id: createId(),
+		boardId: FIELD_BOARD_ID,
+		title: 'Queued',
+		body: 'With a photo',
+		isAnonymous: true,
+		uploads: [await stageImage()]
+	}
+})
+
+it('keeps a post whose upload failed, and retries it', async () => {
+	jest.spyOn(device.dependencies.fileStore, 'uploadFile').mockRejectedValueOnce(
+		new Error('Connection reset')
+	)
+
+	await queue.enqueuePost(post)
+
+	await waitForStatuses(['waiting'])
+	await waitForStatuses([])
+	expect(await listPublishedPosts()).toMatchObject([{ id: post.id, imageCount: 1 }])
+})
+
+it('publishes after a restart what was queued offline', async () => {
+	device.network.setAirplaneMode(true)
+	await queue.enqueuePost(post)
+
+	await device.restart()
+	device.network.setAirplaneMode(false)
+	startPostQueue(await openDeviceSession(device), async () => {})
+
+	await waitUntil(async () =>
+		expect(await listPublishedPosts()).toMatchObject([{ imageCount: 1 }])
+	)
+})
+
+it('publishes once when the response is lost', async () => {
+	device.network.functions.loseResponses(/createPost/)
+	await queue.enqueuePost(post)
+	await waitForStatuses(['waiting'])
+
+	device.network.functions.restoreConnections()
+
+	await waitForStatuses([])
+	expect(await listPublishedPosts()).toHaveLength(1)
+})
+
+it('keeps a refused post with the reason', async () => {
+	await queue.enqueuePost({ ...post, boardId: getFieldBoardId('surgery') })
+
+	await waitForStatuses(['failed'])
+
+	expect(queue.store.getState().posts).toMatchObject([
+		{ body: post.body, failure: { code: 'specialty-required' } }
+	])
+})
+
+it('leaves nothing of a discarded post on the device', async () => {
+	device.network.setAirplaneMode(true)
+	await queue.enqueuePost(post)
+
+	await queue.discardPost(post)
+
+	expect(await session.storage.listKeys('unsentPost')).toEqual([])
+	expect(queue.store.getState().posts).toEqual([])
+	await expect(readStagedFile(session, post.uploads[0])).rejects.toMatchObject({
+		code: 'staged-file-missing'
+	})
+})
+
+it("deletes a removed photo's file, and keeps the draft's", async () => {
+	const uploads = [...post.uploads, await stageImage()]
+	await session.storage.writeValue(getPostDraftKey(FIELD_BOARD_ID), post)
+
+	await discardUnusedUploads(session, uploads)
+
+	const reads = await Promise.allSettled(uploads.map(upload => readStagedFile(session, upload)))
+	expect(reads.map(({ status }) => status)).toEqual(['fulfilled', 'rejected'])
+})
