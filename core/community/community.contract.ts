@@ -75,6 +75,7 @@ export const communityContract = {
 		input: postKeySchema.extend(pageSchema.shape),
 		output: z.custom<Page<PostComment>>()
 	},
+	/** The handler applies the rate limit, since `commentId` is unique only within its post. */
 	createComment: {
 		access: 'member',
 		input: commentKeySchema.extend({
@@ -82,8 +83,7 @@ export const communityContract = {
 			isAnonymous: z.boolean(),
 			repliedCommentId: contentIdSchema.nullable().default(null)
 		}),
-		output: z.custom<PostComment>(),
-		rateLimit: { name: 'comments', idField: 'commentId' }
+		output: z.custom<PostComment>()
 	},
 	updateComment: {
 		access: 'member',

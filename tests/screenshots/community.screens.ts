@@ -11,6 +11,7 @@ import { createVerifiedDoctor } from '@tests/support/accounts'
 
 import { expect, test } from './support/test'
 
+const NO_DEVICE_KEY = { publicKey: null, keyVersion: 0 }
 const HOT_POST_TITLE = 'How do you recover after a 36-hour shift?'
 
 /** A string matches the whole name. The last match is the one in the footer or the top sheet. */
@@ -60,6 +61,7 @@ test('home, boards and search', async ({ page, t, capture }) => {
 	await restoreRequests()
 	await pressButton(page, t('common:retry'))
 	await waitForText(page, 'sepsis handover')
+	await capture('board-gated')
 	await disconnectNetwork(page)
 	await waitForText(page, t('common:offline.title'))
 	await capture('board-gated-offline')
@@ -115,7 +117,7 @@ test('my posts and a hidden post', async ({ page, t, capture }) => {
 
 test('a new club and its first post', async ({ page, t, capture }) => {
 	const context = createDevServerContext()
-	const doctor = await createVerifiedDoctor(context)
+	const doctor = await createVerifiedDoctor(context, NO_DEVICE_KEY)
 	const banReference = context.firestore.doc(`postingBans/${doctor.id}`)
 	await signInAs(page, doctor)
 	await page.getByRole('tab', { name: t('account:tabs.community') }).click()
@@ -187,4 +189,21 @@ test('a new club and its first post', async ({ page, t, capture }) => {
 	await confirmDialog(page, t('community:club.leave'))
 	await waitForText(page, t('errors:club-membership-required'))
 	await capture('club-gated')
+})
+
+test('a blocked anonymous author', async ({ page, t, capture }) => {
+	const doctor = await createVerifiedDoctor(createDevServerContext(), NO_DEVICE_KEY)
+	for (const anonHandle of [1, 3])
+		await doctor.callApi('blockAnonymousAuthor', { postId: 'long-shift-recovery', anonHandle })
+	await signInAs(page, doctor)
+	await page.getByRole('tab', { name: t('account:tabs.more') }).click()
+	await pressButton(page, t('settings:blocked.title'))
+	await page.getByRole('radio').last().click()
+	await waitForText(page, HOT_POST_TITLE)
+	await capture('anonymous-blocks')
+	await page.getByRole('button', { name: HOT_POST_TITLE }).first().click()
+	await waitForText(page, t('community:comment.placeholders.blocked'))
+	await capture('post-blocked')
+	await pressButton(page, t('directory:block.unblock'))
+	await waitForText(page, 'Second-year resident')
 })

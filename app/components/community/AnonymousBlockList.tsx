@@ -1,5 +1,5 @@
 import VenetianMask from 'lucide-react-native/icons/venetian-mask'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { PagedList } from '@/components/layout'
@@ -12,8 +12,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 
 import { AuthorAvatar } from './AuthorAvatar'
 
-/** The body of a screen. `header` scrolls with the list. */
-export function AnonymousBlockList({ header }: { header?: ReactNode }): ReactElement {
+/** The body of a screen. */
+export function AnonymousBlockList(): ReactElement {
 	const { t } = useTranslation(['community', 'directory'])
 	const navigation = useAppNavigation()
 	const query = useAnonymousBlocksQuery()
@@ -23,7 +23,6 @@ export function AnonymousBlockList({ header }: { header?: ReactNode }): ReactEle
 		<PagedList
 			query={query}
 			variant='rows'
-			header={header}
 			keyExtractor={block => block.id}
 			renderItem={({ postId, postTitle, anonHandle }) => (
 				<ListRow

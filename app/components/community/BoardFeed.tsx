@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next'
 
 import { POST_SORTS, type PostSort } from '@core/community/post'
 
+import { AdCard } from '@/components/ads/AdCard'
 import { PagedList, ScreenFooter } from '@/components/layout'
 import { Button, Chip, ChipRow, EmptyState } from '@/components/ui'
+import { useListWithAds } from '@/hooks/ads/useListWithAds'
 import { useBoardPostsQuery } from '@/hooks/community/usePostQueries'
 import { useQueuedPosts } from '@/hooks/community/usePostQueue'
 import { usePostingAccess } from '@/hooks/community/usePostingAccess'
@@ -30,6 +32,7 @@ export function BoardFeed({ boardId, header, onRefresh }: BoardFeedProps): React
 	const navigation = useAppNavigation()
 	const [sort, setSort] = useState<PostSort>('newest')
 	const query = useBoardPostsQuery(boardId, sort)
+	const rows = useListWithAds(query.items, 'feed')
 	const access = usePostingAccess(boardId)
 	const queuedPosts = useQueuedPosts(query.items).filter(post => post.boardId === boardId)
 	const writeAction = {
@@ -40,9 +43,16 @@ export function BoardFeed({ boardId, header, onRefresh }: BoardFeedProps): React
 	return (
 		<>
 			<PagedList
-				query={{ ...query, refresh: () => Promise.all([query.refresh(), onRefresh?.()]) }}
-				keyExtractor={post => post.id}
-				renderItem={post => <PostCard post={post} />}
+				query={{
+					...query,
+					items: rows,
+					refresh: () => Promise.all([query.refresh(), onRefresh?.()])
+				}}
+				keyExtractor={row => row.id}
+				getItemType={row => row.kind}
+				renderItem={row =>
+					row.kind === 'ad' ? <AdCard ad={row.ad} /> : <PostCard post={row.item} />
+				}
 				header={
 					<>
 						{header}

@@ -19,11 +19,16 @@ export function useCommentChanges(postId: string): CommentChanges {
 	const queryClient = useQueryClient()
 
 	function showComment(comment: PostComment, countDelta: number): void {
-		updatePagedItems<PostComment>(
-			queryClient,
-			[...COMMUNITY_KEYS.comments, postId],
-			comments => [...comments.filter(({ id }) => id !== comment.id), comment]
-		)
+		const queryKey = [...COMMUNITY_KEYS.comments, postId]
+		// A page that is still loading would be joined to the comments from before this change.
+		void queryClient.cancelQueries({
+			queryKey,
+			predicate: query => query.state.data !== undefined
+		})
+		updatePagedItems<PostComment>(queryClient, queryKey, comments => [
+			...comments.filter(({ id }) => id !== comment.id),
+			comment
+		])
 		updateCachedPost(queryClient, postId, ({ commentCount }) => ({
 			commentCount: Math.max(0, commentCount + countDelta)
 		}))

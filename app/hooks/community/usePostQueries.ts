@@ -8,8 +8,8 @@ import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { COMMUNITY_KEYS } from './community-cache'
 
-/** A thread is refetched on every visit: a notification of a new comment may be what opened it. */
-const THREAD_STALE_TIME_MS = 0
+/** Each visit shows the cached copy and refetches it: a notification of a change may have led there. */
+const CACHE_OPTIONS = { staleTime: 0, isPersisted: true }
 
 export function useCommunityHomeQuery(): UseQueryResult<CommunityHome> {
 	const { callApi } = useSession()
@@ -25,7 +25,7 @@ export function useBoardPostsQuery(boardId: string, sort: PostSort): PagedQuery<
 	return usePagedQuery({
 		queryKey: [...COMMUNITY_KEYS.postLists, 'board', boardId, sort],
 		fetchPage: cursor => callApi('listPosts', { boardId, sort, cursor }),
-		isPersisted: true
+		...CACHE_OPTIONS
 	})
 }
 
@@ -47,7 +47,7 @@ export function useMyPostsQuery(): PagedQuery<PostSummary> {
 	return usePagedQuery({
 		queryKey: [...COMMUNITY_KEYS.postLists, 'own'],
 		fetchPage: cursor => callApi('listMyPosts', { cursor }),
-		isPersisted: true
+		...CACHE_OPTIONS
 	})
 }
 
@@ -56,7 +56,7 @@ export function usePostQuery(postId: string): UseQueryResult<PostDetail> {
 	return useQuery({
 		queryKey: [...COMMUNITY_KEYS.post, postId],
 		queryFn: () => callApi('getPost', { postId }),
-		staleTime: THREAD_STALE_TIME_MS,
+		staleTime: CACHE_OPTIONS.staleTime,
 		meta: { isPersisted: true }
 	})
 }
@@ -66,7 +66,6 @@ export function useCommentsQuery(postId: string): PagedQuery<PostComment> {
 	return usePagedQuery({
 		queryKey: [...COMMUNITY_KEYS.comments, postId],
 		fetchPage: cursor => callApi('listComments', { postId, cursor }),
-		staleTime: THREAD_STALE_TIME_MS,
-		isPersisted: true
+		...CACHE_OPTIONS
 	})
 }

@@ -7,6 +7,7 @@ import { type PostComment, getCommentPosition } from '@core/community/comment'
 import { isAnonymityRequired } from '@core/community/posting-policy'
 
 import type { RequestContext } from '../platform/context'
+import { consumeRateLimit } from '../platform/rate-limit'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import { loadAttributions } from './authors'
 import { sendCommentPushes } from './comment-notifications'
@@ -33,7 +34,12 @@ async function addComment(
 		repliedCommentId === null
 			? null
 			: getVisibleComment(firestore, { postId, commentId: repliedCommentId }),
-		assertCanPost(context, board)
+		assertCanPost(context, board),
+		consumeRateLimit(context, {
+			limitName: 'comments',
+			subject: caller.id,
+			requestId: `${postId}:${commentId}`
+		})
 	])
 
 	const isAnonymous = input.isAnonymous || isAnonymityRequired(board)

@@ -46,6 +46,16 @@ describe('createComment', () => {
 		).rejects.toMatchObject({ message: 'body.length is 1001; the maximum is 1000' })
 	})
 
+	it('refuses the 31st comment in ten minutes, even under an id from another thread', async () => {
+		const { author, reader, postId } = await createThread()
+		for (let index = 0; index < 30; index++)
+			await createComment(reader, postId, { commentId: `comment-${index}` })
+
+		const result = createComment(reader, await createPost(author), { commentId: 'comment-0' })
+
+		await expect(result).rejects.toMatchObject({ code: 'rate-limited' })
+	})
+
 	it('pages a long thread', async () => {
 		const { context, reader, postId } = await createThread()
 		const commenters = await createDoctors(context, 21)

@@ -7,7 +7,7 @@ import type { Club } from '@core/community/club'
 
 import { ClubJoinControl } from '@/components/community/ClubJoinControl'
 import { CLUB_TOPIC_ICONS } from '@/components/community/community-icons'
-import { Card, Divider, Gradient, IconTile, ListRow, Text } from '@/components/ui'
+import { Card, Divider, IconTile, ListRow, Text } from '@/components/ui'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 
 export function ClubSummary({ club }: { club: Club }): ReactElement {
@@ -15,8 +15,7 @@ export function ClubSummary({ club }: { club: Club }): ReactElement {
 	const navigation = useAppNavigation()
 
 	return (
-		<Card className='overflow-hidden pb-1'>
-			<Gradient direction='diagonal' />
+		<Card className='pb-1'>
 			<View className='flex-row items-center gap-3'>
 				<IconTile {...CLUB_TOPIC_ICONS[club.topic]} size='lg' />
 				<View className='flex-1 gap-0.5'>
