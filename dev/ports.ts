@@ -12,7 +12,8 @@ const BASE_PORTS = {
 	logging: 8089,
 	firestoreWebsocket: 8090,
 	eventarc: 8091,
-	tasks: 8092
+	tasks: 8092,
+	feeds: 8093
 }
 
 export type Ports = typeof BASE_PORTS

@@ -2,6 +2,7 @@ import { getApps, initializeApp } from 'firebase-admin/app'
 import { getAuth } from 'firebase-admin/auth'
 import { getFirestore } from 'firebase-admin/firestore'
 
+import { createHttpFeedFetcher } from '@functions/news/http-feed-fetcher'
 import { createFirestorePushSender } from '@functions/notifications/firestore-push-sender'
 import type { ServerContext } from '@functions/platform/context'
 import { createSmtpMailer } from '@functions/platform/smtp-mailer'
@@ -26,6 +27,7 @@ export function createDevServerContext({ projectId = DEV_PROJECT_ID } = {}): Ser
 
 	return {
 		auth: getAuth(app),
+		feedFetcher: createHttpFeedFetcher({ allowedAddresses: [LOOPBACK_HOST] }),
 		firestore,
 		mailer: createSmtpMailer({
 			host: LOOPBACK_HOST,

@@ -5,9 +5,11 @@ import nacl from 'tweetnacl'
 import type { AppDependencies } from './dependencies'
 import { expoCipher } from './device/expo-cipher'
 import { expoDeviceAuthenticator } from './device/expo-device-authenticator'
+import { expoDeviceCalendar } from './device/expo-device-calendar'
 import { expoFileStore } from './device/expo-file-store'
 import { expoKeyStore } from './device/expo-key-store'
 import { createExpoPushGateway } from './device/expo-push-gateway'
+import { expoReminderScheduler } from './device/expo-reminder-scheduler'
 import { expoScreenCapture } from './device/expo-screen-capture'
 import { createNetInfoMonitor } from './device/net-info-monitor'
 import type { FirebaseClients } from './firebase/firebase-clients'
@@ -23,11 +25,13 @@ export function createNativeDependencies(
 		firebase,
 		cipher: expoCipher,
 		deviceAuthenticator: expoDeviceAuthenticator,
+		deviceCalendar: expoDeviceCalendar,
 		fileStore: expoFileStore,
 		keyStore: expoKeyStore,
 		keyValueStore: AsyncStorage,
 		networkMonitor: createNetInfoMonitor(),
 		pushGateway: createExpoPushGateway(firebase),
+		reminderScheduler: expoReminderScheduler,
 		screenCapture: expoScreenCapture,
 		contactEmail
 	}

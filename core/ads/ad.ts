@@ -19,6 +19,8 @@ export interface Ad {
 	activeTo: string
 }
 
+export type AdWithImageUrl = Ad & { imageUrl: string }
+
 export type AdStatus = 'scheduled' | 'active' | 'ended'
 
 export function getAdPath(adId: string): string {

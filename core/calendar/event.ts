@@ -1,3 +1,4 @@
+import type { Tone } from '../design/tones'
 import { addDays, getSeoulDate } from '../time/seoul-date'
 
 /** The types that a moderator publishes. A `job` event follows its posting. */
@@ -6,6 +7,15 @@ export type EditableEventType = (typeof EDITABLE_EVENT_TYPES)[number]
 
 export const EVENT_TYPES = [...EDITABLE_EVENT_TYPES, 'job'] as const
 export type EventType = (typeof EVENT_TYPES)[number]
+
+export const EVENT_TONES: Record<EventType, Tone> = {
+	conference: 'primary',
+	talk: 'success',
+	job: 'warning'
+}
+
+/** The first sort key of a day, which keeps job deadlines after conferences and talks. */
+export const SORT_GROUPS = { editable: 0, job: 1 } as const
 
 export interface EventPeriod {
 	startsAt: number
@@ -28,8 +38,16 @@ export interface EventDetails extends EventPeriod {
 export interface CalendarEvent extends EventDetails {
 	/** Every Seoul date that the event covers, so that one `array-contains` query lists a day. */
 	dates: string[]
-	/** The first sort key of a day, which keeps job deadlines after conferences and talks. */
 	sortGroup: number
+}
+
+export type EditableEvent = CalendarEvent & { type: EditableEventType }
+
+export type EventStatus = 'upcoming' | 'ongoing' | 'ended'
+
+export function getEventStatus({ startsAt, endsAt }: EventPeriod, now = Date.now()): EventStatus {
+	if (now < startsAt) return 'upcoming'
+	return now < endsAt ? 'ongoing' : 'ended'
 }
 
 export function getEventPath(eventId: string): string {
@@ -50,6 +68,6 @@ export function buildEvent(details: EventDetails): CalendarEvent {
 	return {
 		...details,
 		dates: listEventDates(details),
-		sortGroup: details.type === 'job' ? 1 : 0
+		sortGroup: details.type === 'job' ? SORT_GROUPS.job : SORT_GROUPS.editable
 	}
 }

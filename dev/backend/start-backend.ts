@@ -1,5 +1,6 @@
 import { mkdir, rm } from 'node:fs/promises'
 
+import { startFeedServer } from '../feeds/feed-server'
 import type { InboxMessage } from '../mail/inbox-message'
 import { startMailServer } from '../mail/mail-server'
 import { startMediaServer } from '../media/media-server'
@@ -18,6 +19,7 @@ const BACKEND_PORT_NAMES: PortName[] = [
 	'smtp',
 	'inbox',
 	'media',
+	'feeds',
 	'hub',
 	'logging',
 	'firestoreWebsocket',
@@ -25,7 +27,7 @@ const BACKEND_PORT_NAMES: PortName[] = [
 	'tasks'
 ]
 
-/** Starts empty emulators and the mail and media fakes. They run until `services` stops. */
+/** Starts empty emulators and the mail, media and feed fakes. They run until `services` stops. */
 export async function startBackend(
 	services: ServiceGroup,
 	{ onMessage }: { onMessage?: (message: InboxMessage) => void } = {}
@@ -46,5 +48,6 @@ export async function startBackend(
 	services.add(
 		await startMediaServer({ host, port: ports.media, directory: getMediaDirectory() })
 	)
+	services.add(await startFeedServer({ host, port: ports.feeds }))
 	await startEmulators(services, host)
 }

@@ -1,3 +1,26 @@
+import { HOUR_MS } from '@core/time/durations'
+import { addDays, getSeoulDate, getSeoulDayStart } from '@core/time/seoul-date'
+
+import { saveEvent } from '@functions/calendar/edit-events'
 import type { ServerContext } from '@functions/platform/context'
 
-export async function seedCalendar(_context: ServerContext): Promise<void> {}
+import { SEED_EVENTS } from './calendar/seed-events'
+import { createModeratorContext } from './moderator-context'
+
+export async function seedCalendar(context: ServerContext): Promise<void> {
+	const moderatorContext = await createModeratorContext(context)
+	const today = getSeoulDate(context.getTime())
+
+	for (const [index, { dayOffset, hours, ...details }] of SEED_EVENTS.entries()) {
+		const dayStart = getSeoulDayStart(addDays(today, dayOffset))
+		await saveEvent(moderatorContext, {
+			eventId: `seed-event-${index}`,
+			details: {
+				...details,
+				startsAt: dayStart + hours[0] * HOUR_MS,
+				endsAt: dayStart + hours[1] * HOUR_MS,
+				url: details.type === 'conference' ? `https://events.example.com/${index}` : ''
+			}
+		})
+	}
+}

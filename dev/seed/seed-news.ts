@@ -1,3 +1,24 @@
+import { SEOUL_TIME_ZONE } from '@core/time/seoul-date'
+
+import { saveNewsChannel } from '@functions/news/edit-channels'
+import { importNewsFeeds } from '@functions/news/import-feeds'
 import type { ServerContext } from '@functions/platform/context'
 
-export async function seedNews(_context: ServerContext): Promise<void> {}
+import { PUBLISHERS } from '../feeds/publishers'
+import { getLoopbackUrl } from '../ports'
+import { createModeratorContext } from './moderator-context'
+
+export async function seedNews(context: ServerContext): Promise<void> {
+	const moderatorContext = await createModeratorContext(context)
+	for (const { id, name } of PUBLISHERS) {
+		await saveNewsChannel(moderatorContext, {
+			channelId: id,
+			details: {
+				name,
+				feedUrl: `${getLoopbackUrl('feeds')}/${id}.xml`,
+				timeZone: SEOUL_TIME_ZONE
+			}
+		})
+	}
+	await importNewsFeeds(context)
+}

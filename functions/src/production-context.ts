@@ -7,6 +7,7 @@ import { z } from 'zod'
 import { parseConfiguration } from '@core/configuration'
 
 import { createBucketMediaStore } from './media/bucket-media-store'
+import { createHttpFeedFetcher } from './news/http-feed-fetcher'
 import { createFirestorePushSender } from './notifications/firestore-push-sender'
 import type { ServerContext } from './platform/context'
 import { createSmtpMailer } from './platform/smtp-mailer'
@@ -31,6 +32,7 @@ export function createProductionContext(variables: NodeJS.ProcessEnv): ServerCon
 
 	return {
 		auth: getAuth(app),
+		feedFetcher: createHttpFeedFetcher(),
 		firestore,
 		mailer: createSmtpMailer({
 			host: configuration.SMTP_HOST,

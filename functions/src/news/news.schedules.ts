@@ -1,3 +1,11 @@
-import type { ScheduledJobs } from '../platform/scheduled-job'
+import { IMPORT_INTERVAL_MINUTES } from '@core/news/news-channel'
 
-export const newsSchedules: ScheduledJobs = {}
+import type { ScheduledJobs } from '../platform/scheduled-job'
+import { importNewsFeeds } from './import-feeds'
+
+export const newsSchedules: ScheduledJobs = {
+	importNewsFeeds: {
+		schedule: `every ${IMPORT_INTERVAL_MINUTES} minutes`,
+		runJob: importNewsFeeds
+	}
+}

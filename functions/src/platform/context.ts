@@ -33,9 +33,23 @@ export interface MediaStore {
 	deleteObject(path: string): Promise<void>
 }
 
+export interface FeedResponse {
+	body: Buffer
+	/** From the Content-Type header, when it states one. */
+	charset?: string
+	/** The address after redirects. */
+	url: string
+}
+
+export interface FeedFetcher {
+	/** Rejects with a `feed-*` error. */
+	fetchFeed(url: string): Promise<FeedResponse>
+}
+
 /** Everything that server code reaches outside itself. Each entry point builds one. */
 export interface ServerContext {
 	auth: Auth
+	feedFetcher: FeedFetcher
 	firestore: Firestore
 	mailer: Mailer
 	mediaStore: MediaStore
