@@ -95,7 +95,7 @@ export const commonStrings = defineStrings({
 		close: '닫기',
 		confirm: '확인',
 		continue: '계속',
-		copied: '복사했습니다',
+		copied: '복사했어요',
 		copy: '복사',
 		delete: '삭제',
 		done: '완료',
@@ -109,7 +109,7 @@ export const commonStrings = defineStrings({
 		remove: '제거',
 		retry: '다시 시도',
 		save: '저장',
-		saved: '저장했습니다',
+		saved: '저장했어요',
 		search: '검색',
 		select: '선택',
 		send: '보내기',
@@ -119,24 +119,24 @@ export const commonStrings = defineStrings({
 		unreadCount: '읽지 않음 {{total}}개',
 		offline: {
 			title: '오프라인',
-			savedAt: '{{time}}에 저장된 내용입니다',
-			savedOn: '{{date}}에 저장된 내용입니다',
+			savedAt: '{{time}}에 저장된 내용이에요',
+			savedOn: '{{date}}에 저장된 내용이에요',
 			noConnection: '연결 상태를 확인해 주세요'
 		},
 		discard: {
 			title: '작성을 그만둘까요?',
-			message: '입력한 내용은 저장되지 않습니다.',
+			message: '입력한 내용은 저장되지 않아요.',
 			confirm: '그만두기',
 			cancel: '계속 작성'
 		},
-		loadFailed: { title: '불러오지 못했습니다' },
-		notFound: { title: '더 이상 볼 수 없습니다', message: '삭제되었을 수 있습니다.' },
+		loadFailed: { title: '불러오지 못했어요' },
+		notFound: { title: '더 이상 볼 수 없어요', message: '삭제되었을 수 있어요.' },
 		crash: {
-			title: '문제가 발생했습니다',
-			message: '화면을 표시하지 못했습니다. 다시 시도해 주세요.'
+			title: '문제가 발생했어요',
+			message: '화면을 표시하지 못했어요. 다시 시도해 주세요.'
 		},
 		picker: {
-			noMatches: '일치하는 항목이 없습니다. 다른 단어로 검색해 보세요.',
+			noMatches: '일치하는 항목이 없어요. 다른 단어로 검색해 보세요.',
 			searchOrType: '검색 또는 직접 입력',
 			useCustom: '“{{text}}” 직접 입력',
 			previousMonth: '이전 달',
@@ -155,13 +155,13 @@ export const commonStrings = defineStrings({
 			days: '{{amount}}일 전'
 		},
 		validation: {
-			required: '필수 항목입니다.',
+			required: '필수 항목이에요.',
 			invalid: '입력한 값을 확인해 주세요.',
 			email: '올바른 이메일 주소를 입력해 주세요.',
 			url: '올바른 웹 주소를 입력해 주세요.',
 			maxLength: '{{limit, number}}자 이하로 입력해 주세요.',
 			minLength: '{{limit, number}}자 이상 입력해 주세요.',
-			maxItems: '최대 {{limit}}개까지 선택할 수 있습니다.',
+			maxItems: '최대 {{limit}}개까지 선택할 수 있어요.',
 			minItems: '{{limit}}개 이상 선택해 주세요.',
 			maxValue: '{{limit}} 이하로 입력해 주세요.',
 			minValue: '{{limit}} 이상으로 입력해 주세요.',

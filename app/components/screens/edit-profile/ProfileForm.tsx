@@ -11,7 +11,7 @@ import { profileDetailsSchema } from '@core/settings/settings.contract'
 import { MemberAvatar } from '@/components/directory/MemberAvatar'
 import { FormBody, ScreenFooter } from '@/components/layout'
 import { useImagePicker } from '@/components/media/useImagePicker'
-import { Avatar, Button, FormTextField, TextButton } from '@/components/ui'
+import { Avatar, Button, FormTextField, Text, TextButton } from '@/components/ui'
 import { getProfileQueryOptions } from '@/hooks/directory/useProfileQuery'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
@@ -75,6 +75,9 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
 							size={PHOTO_SIZE}
 						/>
 					)}
+					<Text variant='title' className='mt-3 text-center'>
+						{profile.name}
+					</Text>
 					<View className='flex-row gap-6'>
 						<TextButton
 							label={hasPhoto ? t('profile.changePhoto') : t('profile.addPhoto')}
@@ -106,7 +109,7 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
 					isOptional
 					multiline
 				/>
-				<VerifiedDetails affiliation={affiliation} />
+				<VerifiedDetails profile={profile} />
 			</FormBody>
 			<ScreenFooter>
 				<Button label={t('common:save')} disabled={!isDirty} onPress={submitForm} />

@@ -3,26 +3,23 @@ import Hourglass from 'lucide-react-native/icons/hourglass'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { FactRow } from '@/components/directory/FactRow'
+import type { Profile } from '@core/directory/profile'
+
+import { ProfileFacts } from '@/components/directory/ProfileFacts'
 import { ListRow, Notice, RowGroup, SectionHeader } from '@/components/ui'
-import { useMemberSubtitle } from '@/hooks/directory/useMemberSubtitle'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 
 /** What only a reviewed credential can change. */
-export function VerifiedDetails({ affiliation }: { affiliation: string }): ReactElement {
-	const { t } = useTranslation(['settings', 'credentials', 'directory'])
+export function VerifiedDetails({ profile }: { profile: Profile }): ReactElement {
+	const { t } = useTranslation('settings')
 	const navigation = useAppNavigation()
-	const getSubtitle = useMemberSubtitle()
 	const user = useCurrentUser()
 
 	return (
 		<>
 			<SectionHeader label={t('profile.verifiedDetails')} />
-			<RowGroup>
-				<FactRow label={t('credentials:form.name')} value={user.name} />
-				<FactRow label={t('directory:fields.role')} value={getSubtitle(user)} />
-			</RowGroup>
+			<ProfileFacts profile={{ ...profile, affiliation: '' }} />
 			{user.rejectReason !== null && (
 				<Notice
 					tone='danger'
@@ -39,7 +36,11 @@ export function VerifiedDetails({ affiliation }: { affiliation: string }): React
 						tone='primary'
 						title={t('profile.newCredential')}
 						subtitle={t('profile.newCredentialDetail')}
-						onPress={() => navigation.navigate('Registration', { affiliation })}
+						onPress={() =>
+							navigation.navigate('Registration', {
+								affiliation: profile.affiliation
+							})
+						}
 					/>
 				</RowGroup>
 			)}

@@ -2,6 +2,7 @@ import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { ProfileFacts } from '@/components/directory/ProfileFacts'
 import { ProfileHero } from '@/components/directory/ProfileHero'
 import { QueryView, Screen, ScreenHeader, ScrollBody } from '@/components/layout'
 import { EmptyState, Skeleton, SkeletonGroup, Text } from '@/components/ui'
@@ -10,7 +11,6 @@ import { useSession } from '@/hooks/useSession'
 import type { ScreenProps } from '@/navigation/route-table'
 
 import { MemberActions } from './MemberActions'
-import { ProfileFacts } from './ProfileFacts'
 
 export function MemberProfileScreen({ route }: ScreenProps<{ userId: string }>): ReactElement {
 	const { t } = useTranslation('directory')

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next'
 import type { Profile } from '@core/directory/profile'
 import { getSchoolName } from '@core/reference/medical-schools'
 
-import { FactRow } from '@/components/directory/FactRow'
 import { RowGroup } from '@/components/ui'
 import { useLanguage } from '@/hooks/useLanguage'
+
+import { FactRow } from './FactRow'
 
 export function ProfileFacts({
 	profile: { role, specialty, school, affiliation }
