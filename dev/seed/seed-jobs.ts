@@ -20,7 +20,7 @@ import { SEED_HOSPITALS } from './seed-people'
 const STAFF_AGE_DAYS = 60
 const POSTING_AGE_DAYS = 8
 const APPLICATION_AGE_DAYS = 5
-const STATUS_INTERVAL_DAYS = 1.9
+const STATUS_INTERVAL_DAYS = 2.1
 
 /** A request that `userId` made `ageDays` ago. It sends no mail, which would fill the inbox. */
 async function createPastRequest(
@@ -86,8 +86,9 @@ async function seedApplication(
 async function seedPosting(
 	context: ServerContext,
 	seed: SeedPosting,
-	postingId: string
+	index: number
 ): Promise<void> {
+	const postingId = `seed-posting-${index}`
 	const {
 		hospital,
 		remainingDayCount,
@@ -98,7 +99,7 @@ async function seedPosting(
 	} = seed
 	const recruiter = SEED_RECRUITERS[hospital]
 	const recruiterId = recruiter.account.id
-	const request = await createPastRequest(context, recruiterId, POSTING_AGE_DAYS)
+	const request = await createPastRequest(context, recruiterId, POSTING_AGE_DAYS + index)
 	const details = {
 		...content,
 		...recruiter.details,
@@ -133,6 +134,6 @@ export async function seedJobs(context: ServerContext): Promise<void> {
 	await Promise.all(STAFFED_HOSPITALS.map(hospital => seedStaff(context, hospital)))
 	await Promise.all([
 		seedRecruiterRequest(context),
-		...SEED_POSTINGS.map((seed, index) => seedPosting(context, seed, `seed-posting-${index}`))
+		...SEED_POSTINGS.map((seed, index) => seedPosting(context, seed, index))
 	])
 }

@@ -51,7 +51,11 @@ test('staff', async ({ page, t, capture }) => {
 })
 
 test('a request for rights', async ({ page, t, capture }) => {
-	const doctor = await createVerifiedDoctor(createDevServerContext(), { isModerator: true })
+	const doctor = await createVerifiedDoctor(createDevServerContext(), {
+		isModerator: true,
+		publicKey: null,
+		keyVersion: 0
+	})
 	await doctor.callApi('declineRecruiterRequest', {
 		requestId: await createRecruiterRequest(doctor),
 		reason: t('jobs:requestQueue.presetReasons.unconfirmed')
@@ -76,8 +80,8 @@ test('a request for rights', async ({ page, t, capture }) => {
 	await getButton(page, t('common:back')).click()
 	await getButton(page, t('common:back')).click()
 	await page.getByRole('tab', { name: t('account:tabs.more') }).click()
-	await getButton(page, t('moderation:title')).click()
-	await getButton(page, t('jobs:requestQueue.title')).click()
+	await getButton(page, t('account:moderatorTools')).click()
+	await getButton(page, t('moderation:overview.queues.recruiterRequests')).click()
 	await expect(getButton(page, t('jobs:requestQueue.decline'))).toBeVisible()
 	await capture('14-queue')
 	await getButton(page, t('jobs:requestQueue.decline')).click()

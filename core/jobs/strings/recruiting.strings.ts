@@ -19,7 +19,7 @@ export const recruitingStrings = defineStrings({
 				'A published posting reaches verified doctors in Jobs and in the calendar.',
 			revokedTitle: 'Your recruiter rights have ended',
 			revokedMessage:
-				'Your postings are closed, and you can no longer see their applicants. If this is a mistake, write to us.',
+				'Your postings are closed, and you can no longer see their applicants. If you think that this is a mistake, please write to us.',
 			contactSupport: 'Contact Wardroom'
 		},
 		editor: {

@@ -8,6 +8,7 @@ import {
 	isPostingVisible
 } from '@core/jobs/posting'
 
+import { writeJobEvent } from '../calendar/job-event'
 import type { RequestContext } from '../platform/context'
 import { findRecord } from '../platform/documents'
 
@@ -66,6 +67,12 @@ export function writePosting(
 	next: JobPosting
 ): void {
 	transaction.set(firestore.doc(getPostingPath(next.id)), next)
+	writeJobEvent(
+		firestore,
+		transaction,
+		previous?.status === 'open' ? previous : null,
+		next.status === 'open' ? next : null
+	)
 }
 
 /** Does nothing to a draft or an absent posting. */

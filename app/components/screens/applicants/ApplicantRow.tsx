@@ -24,9 +24,7 @@ export function ApplicantRow({ application }: { application: Application }): Rea
 			<ListRow
 				leading={<Avatar name={applicantName} seed={applicantId} />}
 				title={applicantName}
-				subtitle={
-					resumeSnapshot ? `${getSubtitle(resumeSnapshot)} · ${dateText}` : dateText
-				}
+				subtitle={resumeSnapshot ? `${getSubtitle(resumeSnapshot)}\n${dateText}` : dateText}
 				trailing={<ApplicationStatusBadge status={status} />}
 				onPress={() => navigation.navigate('ApplicantReview', { postingId, applicantId })}
 			/>

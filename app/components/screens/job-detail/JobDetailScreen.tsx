@@ -8,12 +8,13 @@ import { ContactRows } from '@/components/jobs/ContactRows'
 import { SavePostingButton } from '@/components/jobs/SavePostingButton'
 import { QueryView, Screen, ScreenHeader, ScrollBody } from '@/components/layout'
 import { ReportSheet } from '@/components/moderation/ReportSheet'
-import { Card, IconButton, Notice, SectionHeader, Text } from '@/components/ui'
+import { IconButton, Notice, SectionHeader } from '@/components/ui'
 import { useJobPostingQuery } from '@/hooks/jobs/usePostingQueries'
 import { useSession } from '@/hooks/useSession'
 import type { ScreenProps } from '@/navigation/route-table'
 
 import { ApplyFooter } from './ApplyFooter'
+import { PostingDuties } from './PostingDuties'
 import { PostingOverview } from './PostingOverview'
 
 export function JobDetailScreen({ route }: ScreenProps<{ postingId: string }>): ReactElement {
@@ -53,9 +54,7 @@ export function JobDetailScreen({ route }: ScreenProps<{ postingId: string }>): 
 								specialty={posting.department}
 							/>
 							<SectionHeader label={t('fields.body')} className='mt-1' />
-							<Card>
-								<Text selectable>{posting.body}</Text>
-							</Card>
+							<PostingDuties body={posting.body} />
 							<SectionHeader label={t('detail.contact')} className='mt-1' />
 							<ContactRows contact={posting} />
 							<Notice icon={Lock} tone='primary' message={t('detail.privacy')} />

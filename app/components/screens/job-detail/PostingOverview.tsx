@@ -28,15 +28,17 @@ export function PostingOverview({ posting }: { posting: PublishedPosting }): Rea
 							})}
 						</Text>
 					</View>
-					<PostingStatusBadge posting={posting} />
 				</View>
 				<View className='gap-1'>
 					<Text role='heading' variant='display' selectable>
 						{posting.title}
 					</Text>
-					<Text variant='headline' tone='primary'>
-						{posting.salaryText}
-					</Text>
+					<View className='flex-row items-center gap-3'>
+						<Text variant='headline' tone='primary' className='flex-1'>
+							{posting.salaryText}
+						</Text>
+						<PostingStatusBadge posting={posting} />
+					</View>
 				</View>
 			</Card>
 			<RowGroup>
