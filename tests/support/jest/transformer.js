@@ -15,7 +15,8 @@ const BABEL_OPTIONS = {
 	configFile: false,
 	caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform: 'ios' },
 	// An import loads at its first use, so a test file pays only for the code that it runs.
-	presets: [['babel-preset-expo', { lazyImports: () => true }]]
+	presets: [['babel-preset-expo', { lazyImports: () => true }]],
+	plugins: ['@babel/plugin-transform-dynamic-import']
 }
 
 function computeHash(...values) {
