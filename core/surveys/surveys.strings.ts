@@ -19,11 +19,11 @@ export const surveysStrings = defineStrings({
 			singleChoice: 'Choose one',
 			multipleChoice: 'Choose all that apply',
 			scale: 'Choose a number',
-			text: 'Leave out anything that identifies you or a patient'
+			text: 'Do not name yourself or a patient'
 		},
 		yourAnswer: 'Your answer',
 		skip: 'Skip',
-		offlineNote: 'Offline. Your answers are saved, and you can submit once you reconnect.',
+		offlineNote: 'Answers are saved. Reconnect to submit.',
 		viewPoints: 'View points',
 		backToSurveys: 'Back to surveys',
 		outcomes: {
@@ -54,11 +54,11 @@ export const surveysStrings = defineStrings({
 			singleChoice: '하나만 골라 주세요',
 			multipleChoice: '해당하는 것을 모두 골라 주세요',
 			scale: '점수를 골라 주세요',
-			text: '본인이나 환자를 알아볼 수 있는 내용은 빼 주세요'
+			text: '본인과 환자의 정보는 빼 주세요'
 		},
 		yourAnswer: '답변',
 		skip: '건너뛰기',
-		offlineNote: '오프라인 상태예요. 답변은 저장되고, 다시 연결되면 제출할 수 있어요.',
+		offlineNote: '답변은 저장돼요. 연결되면 제출해 주세요.',
 		viewPoints: '포인트 보기',
 		backToSurveys: '설문 목록으로',
 		outcomes: {

@@ -30,8 +30,6 @@ beforeEach(async () => {
 	await answerQuestions()
 })
 
-afterEach(() => moderator.callApi('closeSurvey', { surveyId }))
-
 async function openSurvey() {
 	fireEvent.press(await app.findByRole('tab', { name: 'More' }))
 	await app.pressButton('Surveys')
@@ -50,6 +48,8 @@ async function answerQuestions() {
 }
 
 describe('a member who has answered every question', () => {
+	afterEach(() => moderator.callApi('closeSurvey', { surveyId }))
+
 	it('acceptance 11: survey reward raises the balance by 100 with one ledger entry', async () => {
 		await app.pressButton('Submit')
 		await app.pressButton('View points')

@@ -11,6 +11,16 @@ import { openApp } from './support/app'
 import { findSeriousViolations, openConsole } from './support/console'
 import { expect, test } from './support/test'
 
+async function createAnsweredSurvey(answers) {
+	const context = createDevServerContext()
+	const doctor = await createVerifiedDoctor(context, { specialty: 'tuberculosis' })
+	const surveyId = await createOpenSurvey(await createModerator(context), {
+		eligibleSpecialties: ['tuberculosis']
+	})
+	await submitAnswers(doctor, surveyId, answers)
+	return surveyId
+}
+
 test('console: a published survey appears in the app', async ({ browser }) => {
 	const title = `Handover ${createId().slice(0, 8)}`
 	const page = await openConsole(browser, { path: '/surveys/new' })
@@ -40,13 +50,8 @@ test('console: a published survey appears in the app', async ({ browser }) => {
 test('console: survey results and their export keep answers as text, without identities', async ({
 	browser
 }) => {
-	const context = createDevServerContext()
-	const doctor = await createVerifiedDoctor(context, { specialty: 'tuberculosis' })
-	const surveyId = await createOpenSurvey(await createModerator(context), {
-		eligibleSpecialties: ['tuberculosis']
-	})
 	const comment = '=1+1\n<script>당직</script>'
-	await submitAnswers(doctor, surveyId, { ...ANSWERS, comment })
+	const surveyId = await createAnsweredSurvey({ ...ANSWERS, comment })
 	const page = await openConsole(browser, { path: `/surveys/${surveyId}` })
 	await expect(page.getByText('<script>당직</script>')).toBeVisible()
 	expect(await findSeriousViolations(page)).toEqual([])
@@ -56,4 +61,15 @@ test('console: survey results and their export keep answers as text, without ide
 
 	const csv = await readFile(await (await downloadEvent).path(), 'utf8')
 	expect(csv.split('\r\n').slice(1)).toEqual([`"1","1 to 4","1","0","1","3","'${comment}"`])
+})
+
+test('console: the quota of a survey with locked questions can be raised', async ({ browser }) => {
+	const surveyId = await createAnsweredSurvey(ANSWERS)
+	const page = await openConsole(browser, { path: `/surveys/${surveyId}/edit` })
+	await expect(page.getByRole('textbox', { name: 'Question 1' })).toBeDisabled()
+
+	await page.getByRole('spinbutton', { name: 'Quota' }).fill('80')
+	await page.getByRole('button', { name: 'Save' }).click()
+
+	await expect(page.getByText('1 / 80')).toBeVisible()
 })

@@ -11,8 +11,8 @@ describe('formatCsv', () => {
 		expect(formatCsv([['당직']])).toBe('\uFEFF"당직"')
 	})
 
-	it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line'])(
-		'keeps the formula %j as text',
+	it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line', '1-4', '007'])(
+		'marks %j as text',
 		text => {
 			expect(formatAndParse(text)).toEqual([[`'${text}`]])
 		}

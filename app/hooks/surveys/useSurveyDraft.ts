@@ -4,6 +4,7 @@ import type { Answers } from '@core/surveys/answers'
 import type { SurveyForm } from '@core/surveys/survey'
 
 import { useStoredValue } from '../useStoredValue'
+import { useToast } from '../useToast'
 
 export interface SurveyDraft {
 	questionVersion: number
@@ -25,6 +26,7 @@ export function useSurveyDraft({ id, questionVersion }: SurveyForm): {
 	draft: SurveyDraft
 	updateDraft(changes: Partial<SurveyDraft>): void
 } {
+	const { showError } = useToast()
 	const { value: storedDraft, saveValue } = useStoredSurveyDraft(id)
 	const [draft, setDraft] = useState<SurveyDraft>(
 		storedDraft?.questionVersion === questionVersion
@@ -35,7 +37,7 @@ export function useSurveyDraft({ id, questionVersion }: SurveyForm): {
 	function updateDraft(changes: Partial<SurveyDraft>): void {
 		const nextDraft = { ...draft, ...changes }
 		setDraft(nextDraft)
-		void saveValue(nextDraft)
+		saveValue(nextDraft).catch(showError)
 	}
 
 	return { draft, updateDraft }

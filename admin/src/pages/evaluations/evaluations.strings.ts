@@ -82,7 +82,7 @@ export const consoleEvaluationsStrings = defineStrings({
 				'More cells than the header. Put quotation marks around values that contain a comma.',
 			conflictingRow:
 				'Row {{otherRow}} has other values for the same year, hospital and specialty.',
-			required: 'A value is required.',
+			required: 'A value is required. A merged cell fills only its first row.',
 			unknownSpecialty: 'Not the name of a specialty.',
 			notNumber: 'Enter a number, such as 3.8.',
 			notInteger: 'Enter a whole number without separators.',
@@ -167,7 +167,7 @@ export const consoleEvaluationsStrings = defineStrings({
 			unclosedQuote: '큰따옴표가 닫히지 않았어요.',
 			extraCells: '머리글보다 칸이 많아요. 쉼표가 든 값은 큰따옴표로 묶어 주세요.',
 			conflictingRow: '연도, 병원, 전문과목이 같은 {{otherRow}}행과 값이 달라요.',
-			required: '값을 입력해 주세요.',
+			required: '값을 입력해 주세요. 병합한 셀은 첫 행에만 값이 들어가요.',
 			unknownSpecialty: '전문과목 이름이 아니에요.',
 			notNumber: '3.8처럼 숫자로 입력해 주세요.',
 			notInteger: '구분 기호 없이 정수로 입력해 주세요.',

@@ -1,4 +1,4 @@
-import writeWorkbook from 'write-excel-file/node'
+import writeWorkbook from 'write-excel-file/universal'
 
 import { LIMITS } from '@core/limits'
 
@@ -27,7 +27,7 @@ function parseContent(content, { fileName = 'evaluations.csv', encoding = 'utf-8
 
 async function parseWorkbook(rowsBySheet) {
 	const sheets = Object.entries(rowsBySheet).map(([sheet, data]) => ({ sheet, data }))
-	return parseContent(await writeWorkbook(sheets).toBuffer(), { fileName: 'evaluations.XLSX' })
+	return parseContent(await writeWorkbook(sheets).toBlob(), { fileName: 'evaluations.XLSX' })
 }
 
 describe('a CSV file as people save it', () => {
