@@ -93,3 +93,7 @@ export function listPeerIds(conversations: Conversation[], userId: string): stri
 		...new Set(conversations.flatMap(conversation => findPeerId(conversation, userId) ?? []))
 	]
 }
+
+export function hasDeletedPeer({ type, memberIds }: Conversation): boolean {
+	return type !== 'group' && memberIds.length === 1
+}

@@ -1,13 +1,21 @@
 import { toByteArray } from 'base64-js'
 
 import { getUserBlockPath } from '@core/directory/user-block'
+import { getMessagePath } from '@core/messaging/message'
 
-import { storeMessages, storePairConversation } from '@dev/messaging/conversation-writer'
+import { eraseMessagingData } from '@functions/messaging/erase-messaging-data'
+
+import {
+	storeGroup,
+	storeMessages,
+	storePairConversation
+} from '@dev/messaging/conversation-writer'
 import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { createDevServerContext } from '@dev/server-context'
 import { signInAs } from '@tests/e2e/support/app'
 import { pickImage } from '@tests/e2e/support/image-picker'
 import { disconnectNetwork, stallRequests } from '@tests/e2e/support/network-states'
+import { createVerifiedDoctor, replaceDevice } from '@tests/support/accounts'
 
 import { expect, test } from './support/test'
 
@@ -172,4 +180,61 @@ test('empty and refused states', async ({ page, t, capture }) => {
 	await capture('29-blocked')
 	await pressButton(page, t('directory:block.unblock'))
 	await expect(findText(page, t('directory:block.unblocked'))).toBeVisible()
+})
+
+test('key changes and departures', async ({ page, t, capture }) => {
+	const context = createDevServerContext()
+	const member = await createVerifiedDoctor(context, { name: '한서윤' })
+	const peer = await createVerifiedDoctor(context, { name: 'Namgung Alexandria Haneulbyeol' })
+	const creator = { id: peer.id, secretKey: peer.keyPair.secretKey }
+	const group = await storeGroup(context, creator, {
+		title: 'Morbidity review',
+		userIds: [member.id]
+	})
+
+	async function storePeerMessage(text) {
+		const direct = await storePairConversation(context, creator, member.id)
+		const [{ conversationId, id }] = await storeMessages(context, direct, [
+			{ senderId: peer.id, text, sentAt: Date.now() }
+		])
+		return context.firestore.doc(getMessagePath({ conversationId, messageId: id }))
+	}
+
+	await storePeerMessage('For the previous phone')
+	await signInAs(page, member)
+	await pressButton(page, t('account:newDevice.confirm'))
+	await openRow(page, 'Morbidity review')
+	await peer.callApi('removeGroupMember', {
+		conversationId: group.conversation.id,
+		userId: member.id
+	})
+	await expect(findText(page, t('messaging:timeline.goneTitle'))).toBeVisible()
+	await capture('30-removed')
+	await pressButton(page, t('close'))
+
+	await storePeerMessage('Welcome back. The rota is at example.com/rota')
+	await (await storePeerMessage('Corrupted')).update({ ciphertext: 'AAAA' })
+	await openRow(page, peer.name)
+	for (const name of [
+		t('moreOptions'),
+		t('messaging:safety.title'),
+		t('messaging:safety.markVerified'),
+		t('back')
+	])
+		await pressButton(page, name)
+	await replaceDevice(peer)
+	await expect(
+		findText(page, t('messaging:timeline.keyChanged', { name: peer.name }))
+	).toBeVisible()
+	await capture('31-key-changed')
+	await page.getByRole('textbox').fill('New phone?')
+	await pressButton(page, t('send'))
+	await capture('32-confirm-key-change')
+	await pressButton(page, t('messaging:safety.sendAnyway'))
+	await expect(page.getByRole('img', { name: t('messaging:status.sent') })).toBeVisible()
+
+	await context.firestore.doc(`profiles/${peer.id}`).delete()
+	await eraseMessagingData(context, peer.id)
+	await expect(page.getByRole('heading', { name: t('directory:deletedMember') })).toBeVisible()
+	await capture('33-deleted-member')
 })

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next'
 
-import { type Conversation, findPeerId } from '@core/messaging/conversation'
+import { type Conversation, findPeerId, hasDeletedPeer } from '@core/messaging/conversation'
 
 import { useSession } from '../useSession'
 import { useMemberName } from './useMemberNames'
 
 export function useConversationTitle(conversation: Conversation): string {
+	const { t } = useTranslation('directory')
 	const peerName = useMemberName(findPeerId(conversation, useSession().userId))
+	if (hasDeletedPeer(conversation)) return t('deletedMember')
 	return conversation.title ?? peerName
 }
 

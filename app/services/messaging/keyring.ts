@@ -71,12 +71,16 @@ export async function openKeyring(
 			const publicKey = isOwnKey
 				? deviceKey.publicKey
 				: await contactKeys.findPublicKey(userId, keyVersion)
+			if (publicKey === null) {
+				throw new ApiError(
+					'unavailable',
+					`userId=${userId} has no visible keyVersion=${keyVersion}`
+				)
+			}
 			// A derivation blocks the thread for about a frame, so each gets a task of its own.
 			lastYield = lastYield.then(() => waitForDelay(0))
 			await lastYield
-			return toKeyResult(
-				publicKey === null ? null : deriveSharedKey(publicKey, deviceKey.secretKey)
-			)
+			return toKeyResult(deriveSharedKey(publicKey, deviceKey.secretKey))
 		})
 	}
 

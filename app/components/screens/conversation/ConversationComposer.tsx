@@ -3,7 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { type Conversation, findPeerId } from '@core/messaging/conversation'
+import { type Conversation, findPeerId, hasDeletedPeer } from '@core/messaging/conversation'
 
 import { ComposerAttachment } from '@/components/messaging/ComposerAttachment'
 import { MessageComposer } from '@/components/messaging/MessageComposer'
@@ -58,7 +58,7 @@ export function ConversationComposer({
 	return peerId === null ? (
 		composer
 	) : (
-		<PeerAvailabilityGate peerId={peerId} isDeleted={!conversation.memberIds.includes(peerId)}>
+		<PeerAvailabilityGate peerId={peerId} isDeleted={hasDeletedPeer(conversation)}>
 			{composer}
 		</PeerAvailabilityGate>
 	)

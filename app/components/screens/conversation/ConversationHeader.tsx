@@ -9,7 +9,7 @@ import Users from 'lucide-react-native/icons/users'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { type Conversation, findPeerId } from '@core/messaging/conversation'
+import { type Conversation, findPeerId, hasDeletedPeer } from '@core/messaging/conversation'
 
 import { ScreenHeader } from '@/components/layout'
 import { WhisperTimerBadge } from '@/components/messaging/WhisperTimerBadge'
@@ -99,7 +99,8 @@ function PairHeader({
 	const title = useConversationTitle(conversation)
 	const getSubtitle = useMemberSubtitle()
 	const flagActions = useConversationFlagActions(conversation.id)
-	const { data: profile } = useProfileQuery(userId)
+	const profileQuery = useProfileQuery(userId)
+	const profile = hasDeletedPeer(conversation) ? null : profileQuery.data
 	const { isBlocked, blockUser, unblockUser } = useUserBlock(userId)
 	const [isReporting, setIsReporting] = useState(false)
 	const openProfile = (): void => navigation.navigate('MemberProfile', { userId })

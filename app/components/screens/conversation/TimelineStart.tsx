@@ -18,12 +18,15 @@ export function TimelineStart(): ReactElement {
 	const { timeline, whisperTtlSec } = useTimelineContext()
 	const { rows, isSynced, hasOlderPage, hasUnavailableHistory, error } = useStore(timeline.store)
 	const isOffline = useIsOffline()
+	const hasStoredRows = rows.some(
+		row => row.type === 'notice' || (row.type === 'message' && row.message !== null)
+	)
 	const isEmpty = rows.length === 0 && !hasUnavailableHistory
 
 	function getCaption(): string | null {
 		if (hasUnavailableHistory) return t('timeline.earlierUnavailable')
+		if (!isSynced && isOffline && !hasStoredRows) return t('timeline.notCached')
 		if (!isEmpty) return null
-		if (!isSynced) return t('timeline.notCached')
 		return whisperTtlSec === null ? t('timeline.empty') : t('whisper.empty')
 	}
 

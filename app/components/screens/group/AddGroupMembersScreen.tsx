@@ -30,9 +30,7 @@ export function AddGroupMembersScreen({
 				<GroupMemberPicker
 					title={t('group.add')}
 					memberIds={memberIds}
-					header={
-						<Notice icon={Lock} message={t('group.addHint')} className='mx-4 mt-3.5' />
-					}
+					header={<Notice icon={Lock} message={t('group.addHint')} />}
 					submitLabel={t('group.addSelected')}
 					onSubmit={submitMembers}
 				/>

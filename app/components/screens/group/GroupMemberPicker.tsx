@@ -15,7 +15,6 @@ interface GroupMemberPickerProps {
 	title: string
 	/** Those already in the group. They count towards its limit. */
 	memberIds: string[]
-	/** Stays above the list while it scrolls. */
 	header: ReactNode
 	isHeaderDirty?: boolean
 	submitLabel: string
@@ -51,8 +50,7 @@ export function GroupMemberPicker({
 	return (
 		<Screen>
 			<ScreenHeader title={title} subtitle={t('group.selectionCount', { total, maxCount })} />
-			{header}
-			<MemberSearchList {...listProps} excludedUserIds={memberIds} />
+			<MemberSearchList {...listProps} header={header} excludedUserIds={memberIds} />
 			<ScreenFooter>
 				<Button
 					label={submitLabel}

@@ -33,7 +33,7 @@ export function NewGroupScreen(): ReactElement {
 			title={t('newGroup')}
 			memberIds={[messenger.session.userId]}
 			header={
-				<View className='border-b border-border px-4 py-3'>
+				<View className='border-b border-border pb-3'>
 					<GroupTitleField control={form.control} />
 				</View>
 			}

@@ -52,7 +52,7 @@ export function MessagePhoto({
 					style={{ aspectRatio }}
 				/>
 			</Touchable>
-			{row.status === 'sending' && (
+			{row.status === 'sending' && uploadedFraction > 0 && (
 				<View className='absolute inset-x-3 top-3 rounded-full bg-surface p-1'>
 					<ProgressBar
 						value={uploadedFraction}
