@@ -1,8 +1,15 @@
-import { type Browser, type BrowserContextOptions, type Page, expect } from '@playwright/test'
+import {
+	type Browser,
+	type BrowserContextOptions,
+	type Locator,
+	type Page,
+	expect
+} from '@playwright/test'
 import axe from 'axe-core'
 
 import { createConsoleI18n } from '@admin/i18n/create-console-i18n'
 
+import { getLatestSignInCode } from '@dev/mail/inbox-client'
 import { getLoopbackUrl, getPorts } from '@dev/ports'
 import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 
@@ -57,4 +64,22 @@ export async function findSeriousViolations(page: Page) {
 	return violations
 		.filter(({ impact }) => impact === 'serious' || impact === 'critical')
 		.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`))
+}
+
+/** Matches the whole name: "Approve" must not find the "Approved" filter. */
+export function clickButton(scope: Page | Locator, name: string | RegExp) {
+	return scope.getByRole('button', { name, exact: true }).click()
+}
+
+export async function requestSignInCode(page: Page, email: string, t = createConsoleTranslator()) {
+	await page.getByRole('textbox', { name: t('account:signIn.email') }).fill(email)
+	await page.keyboard.press('Enter')
+	await page.getByLabel(t('account:signIn.code')).waitFor()
+}
+
+/** Enters the mailed code with a space in it, as people paste it. */
+export async function enterSignInCode(page: Page, email: string, t = createConsoleTranslator()) {
+	const code = await getLatestSignInCode(email)
+	await page.getByLabel(t('account:signIn.code')).fill(`${code.slice(0, 3)} ${code.slice(3)}`)
+	await page.keyboard.press('Enter')
 }
