@@ -2,28 +2,17 @@ import type { RouteObject } from 'react-router'
 
 import { CrashPage, NotFoundPage } from './components/layout/ErrorPages'
 import { LoadingPage } from './components/layout/LoadingPage'
+import type * as moderatorPages from './pages/moderator-pages'
 import { DeleteAccountPage } from './pages/public/DeleteAccountPage'
 import { PrivacyPage, TermsPage } from './pages/public/LegalPage'
 import { ModeratorGate } from './pages/sign-in/ModeratorGate'
 
-/** Each page loads on demand, so the public pages carry none of the moderators' code. */
-const MODERATOR_PAGES = {
-	'/': async () => (await import('./pages/overview/OverviewPage')).OverviewPage,
-	'/credentials': async () =>
-		(await import('./pages/credentials/CredentialsPage')).CredentialsPage,
-	'/reports': async () => (await import('./pages/reports/ReportsPage')).ReportsPage,
-	'/recruiters': async () => (await import('./pages/recruiters/RecruitersPage')).RecruitersPage,
-	'/members': async () => (await import('./pages/members/MembersPage')).MembersPage,
-	'/deletion-requests': async () =>
-		(await import('./pages/deletion-requests/DeletionRequestsPage')).DeletionRequestsPage,
-	'/audit-log': async () => (await import('./pages/audit-log/AuditLogPage')).AuditLogPage,
-	'/evaluations/*': async () =>
-		(await import('./pages/evaluations/EvaluationsPage')).EvaluationsPage,
-	'/events': async () => (await import('./pages/events/EventsPage')).EventsPage,
-	'/news-channels': async () =>
-		(await import('./pages/news-channels/NewsChannelsPage')).NewsChannelsPage,
-	'/surveys/*': async () => (await import('./pages/surveys/SurveysPage')).SurveysPage,
-	'/ads': async () => (await import('./pages/ads/AdsPage')).AdsPage
+/** These pages are one chunk: the public pages do not load it, and navigation needs no network. */
+function createModeratorRoute(path: string, pageName: keyof typeof moderatorPages): RouteObject {
+	return {
+		path,
+		lazy: { Component: async () => (await import('./pages/moderator-pages'))[pageName] }
+	}
 }
 
 export const ROUTES: RouteObject[] = [
@@ -33,10 +22,20 @@ export const ROUTES: RouteObject[] = [
 		children: [
 			{
 				Component: ModeratorGate,
-				children: Object.entries(MODERATOR_PAGES).map(([path, loadPage]) => ({
-					path,
-					lazy: { Component: loadPage }
-				}))
+				children: [
+					createModeratorRoute('/', 'OverviewPage'),
+					createModeratorRoute('/credentials', 'CredentialsPage'),
+					createModeratorRoute('/reports', 'ReportsPage'),
+					createModeratorRoute('/recruiters', 'RecruitersPage'),
+					createModeratorRoute('/members', 'MembersPage'),
+					createModeratorRoute('/evaluations/*', 'EvaluationsPage'),
+					createModeratorRoute('/events', 'EventsPage'),
+					createModeratorRoute('/news-channels', 'NewsChannelsPage'),
+					createModeratorRoute('/surveys/*', 'SurveysPage'),
+					createModeratorRoute('/ads', 'AdsPage'),
+					createModeratorRoute('/deletion-requests', 'DeletionRequestsPage'),
+					createModeratorRoute('/audit-log', 'AuditLogPage')
+				]
 			},
 			{ path: '/terms', Component: TermsPage },
 			{ path: '/privacy', Component: PrivacyPage },

@@ -1,3 +1,4 @@
+import { romanize } from 'es-hangul'
 import nacl from 'tweetnacl'
 import { decodeBase64, encodeBase64 } from 'tweetnacl-util'
 
@@ -25,13 +26,14 @@ const DECISIONS = { none: null, pending: null, verified: 'approved', rejected: '
 
 type RegisteredUser = User & { latestCredential: CredentialSummary }
 
+/** The name is romanised, since the system may have no Hangul font. */
 function drawDocument({ name, kind, number }: CredentialSummary): string {
 	return `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200" font-family="sans-serif" text-anchor="middle">
 		<rect width="900" height="1200" fill="#FFFDF5"/>
 		<rect x="30" y="30" width="840" height="1140" fill="none" stroke="#C9AE6B" stroke-width="10"/>
 		<text x="450" y="260" font-size="60" font-weight="bold">SAMPLE ${kind.toUpperCase()}</text>
 		<text x="450" y="370" font-size="44">No. ${number}</text>
-		<text x="450" y="470" font-size="52">${name}</text>
+		<text x="450" y="470" font-size="52">${romanize(name).toUpperCase()}</text>
 		<path d="M200 600h500M150 680h600M220 760h460" stroke="#E4E0EE" stroke-width="30" stroke-linecap="round"/>
 		<circle cx="450" cy="960" r="90" fill="none" stroke="#D9776F" stroke-width="10"/>
 	</svg>`

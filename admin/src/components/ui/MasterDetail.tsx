@@ -1,5 +1,5 @@
 import { MousePointerClick } from 'lucide-react'
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
+import { Children, type ReactElement, type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { cn } from '@core/design/cn'
@@ -38,7 +38,9 @@ export function MasterDetail({
 				<div className='relative -m-1 flex-1 overflow-y-auto p-1'>{list}</div>
 			</div>
 			<Card className='flex min-w-0 flex-1 flex-col overflow-hidden p-0'>
-				{children || (
+				{Children.toArray(children).length > 0 ? (
+					children
+				) : (
 					<EmptyState
 						icon={MousePointerClick}
 						tone='neutral'

@@ -34,7 +34,14 @@ export const ACTION_LABELS: Partial<Record<string, Record<Language, string>>> = 
 	saveSurvey: { en: 'Saved a survey', ko: '설문 저장' },
 	publishSurvey: { en: 'Published a survey', ko: '설문 게시' },
 	closeSurvey: { en: 'Closed a survey', ko: '설문 마감' },
-	deleteSurvey: { en: 'Deleted a survey', ko: '설문 삭제' }
+	deleteSurvey: { en: 'Deleted a survey', ko: '설문 삭제' },
+	saveEvent: { en: 'Saved an event', ko: '일정 저장' },
+	deleteEvent: { en: 'Deleted an event', ko: '일정 삭제' },
+	saveNewsChannel: { en: 'Saved a news channel', ko: '뉴스 채널 저장' },
+	deleteNewsChannel: { en: 'Deleted a news channel', ko: '뉴스 채널 삭제' },
+	importNewsChannel: { en: 'Ran a news import', ko: '뉴스 가져오기 실행' },
+	saveAd: { en: 'Saved an ad', ko: '광고 저장' },
+	deleteAd: { en: 'Deleted an ad', ko: '광고 삭제' }
 } satisfies Record<AuditedOperation, Record<Language, string>>
 
 /** The log outlives operations, so one that no longer exists shows under its own name. */

@@ -9,6 +9,7 @@ import {
 } from '@core/credentials/credential'
 import { formatMemberSubtitle } from '@core/directory/member-subtitle'
 
+import { DetailSkeleton } from '@admin/components/review/DetailSkeleton'
 import { QueueFilter } from '@admin/components/review/QueueFilter'
 import { Avatar, EmptyState, ListCard, MasterDetail, PagedCards } from '@admin/components/ui'
 import { useConsoleServices, useFormat, useLanguage } from '@admin/hooks'
@@ -64,6 +65,7 @@ export function CredentialsPage(): ReactElement {
 				/>
 			}
 		>
+			{!selectedId && query.isLoading && <DetailSkeleton />}
 			{selectedId && (
 				<CredentialDetail
 					key={selectedId}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { ReportedVersion } from '@core/moderation/report'
 
 import { PhotoViewer } from '@admin/components/review/PhotoViewer'
-import { Badge, DateTime, Notice } from '@admin/components/ui'
+import { Badge, DateTime, Notice, Section } from '@admin/components/ui'
 
 import { ReasonBadge } from './ReportBadges'
 
@@ -31,20 +31,22 @@ export function ReportedContent({
 				</blockquote>
 			)}
 			<PhotoViewer imageUrls={imageUrls} />
-			<ul className='divide-y'>
-				{reports.map(({ id, reason, note, isOwnReport, createdAt }) => (
-					<li key={id} className='flex flex-wrap items-center gap-1.5 py-2.5'>
-						<ReasonBadge reason={reason} />
-						{isOwnReport && <Badge tone='primary' label={t('review.ownReport')} />}
-						<span className='ml-auto text-caption text-foreground-muted'>
-							<DateTime time={createdAt} style='short' />
-						</span>
-						{note && (
-							<p className='w-full whitespace-pre-wrap text-secondary'>{note}</p>
-						)}
-					</li>
-				))}
-			</ul>
+			<Section title={t('overview.queues.reports')}>
+				<ul className='divide-y rounded-card border'>
+					{reports.map(({ id, reason, note, isOwnReport, createdAt }) => (
+						<li key={id} className='flex flex-wrap items-center gap-1.5 p-3'>
+							<ReasonBadge reason={reason} />
+							{isOwnReport && <Badge tone='primary' label={t('review.ownReport')} />}
+							<span className='ml-auto text-caption text-foreground-muted'>
+								<DateTime time={createdAt} style='short' />
+							</span>
+							{note && (
+								<p className='w-full whitespace-pre-wrap text-secondary'>{note}</p>
+							)}
+						</li>
+					))}
+				</ul>
+			</Section>
 		</>
 	)
 }

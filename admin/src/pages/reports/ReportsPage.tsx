@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { REPORT_STATUSES, type ReportCaseSummary, type ReportStatus } from '@core/moderation/report'
 
+import { DetailSkeleton } from '@admin/components/review/DetailSkeleton'
 import { QueueFilter } from '@admin/components/review/QueueFilter'
 import { EmptyState, ListCard, MasterDetail, PagedCards } from '@admin/components/ui'
 import { useConsoleServices, useFormat } from '@admin/hooks'
@@ -76,6 +77,7 @@ export function ReportsPage(): ReactElement {
 				/>
 			}
 		>
+			{!caseId && queue.query.isLoading && <DetailSkeleton />}
 			{caseId && (
 				<ReportCasePane
 					key={caseId}
