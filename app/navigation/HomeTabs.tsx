@@ -14,6 +14,7 @@ import { JobsScreen } from '@/components/screens/jobs/JobsScreen'
 import { MessagesScreen } from '@/components/screens/messages/MessagesScreen'
 import { MoreScreen } from '@/components/screens/more/MoreScreen'
 import { RecruiterDashboardScreen } from '@/components/screens/recruiter-dashboard/RecruiterDashboardScreen'
+import { useReminderSync } from '@/hooks/calendar/useReminders'
 import { usePostQueue } from '@/hooks/community/usePostQueue'
 import { useTotalUnreadCount } from '@/hooks/messaging/useTotalUnreadCount'
 import { useAppLockOffer } from '@/hooks/settings/useAppLockOffer'
@@ -40,8 +41,9 @@ export function HomeTabs(): ReactElement {
 function MemberTabs(): ReactElement {
 	const { t } = useTranslation('account')
 	const unreadCount = useTotalUnreadCount()
-	// Resumes posts queued before a restart, without waiting for the Community tab to open.
+	// Tabs mount on their first visit, and queued posts and moved reminders cannot wait for that.
 	usePostQueue()
+	useReminderSync()
 
 	return (
 		<TabNavigator>

@@ -20,7 +20,7 @@ export interface RemoteImageProps {
 	isFullResolution?: boolean
 	/** True when resolving `source` failed. */
 	hasFailed?: boolean
-	/** Adds a retry button to the failed state. It should renew the signed URL. */
+	/** Adds a message and a retry button to the failed state. It should renew the signed URL. */
 	onRetry?: () => unknown
 	onLoad?: (size: Size) => void
 	className?: string
@@ -77,7 +77,10 @@ export function RemoteImage({
 					style={StyleSheet.absoluteFill}
 				/>
 			)}
-			{isFailed && (
+			{isFailed && !onRetry && (
+				<Icon icon={ImageOff} tone='muted' accessibilityLabel={t('loadFailed')} />
+			)}
+			{isFailed && onRetry && (
 				<>
 					<Icon icon={ImageOff} tone='muted' />
 					<Text
@@ -88,7 +91,7 @@ export function RemoteImage({
 					>
 						{t('loadFailed')}
 					</Text>
-					{onRetry && <TextButton label={t('common:retry')} onPress={retryLoad} />}
+					<TextButton label={t('common:retry')} onPress={retryLoad} />
 				</>
 			)}
 		</View>
