@@ -22,7 +22,7 @@ export const jobsContract = {
 	submitApplication: { access: 'member', input: postingKeySchema, output: z.void() },
 	withdrawApplication: { access: 'member', input: postingKeySchema, output: z.void() },
 
-	/** The caller's own postings, most recently changed first. `status: null` lists all. */
+	/** The caller's postings for their hospital, most recently changed first. `status: null` lists all. */
 	listRecruiterPostings: {
 		access: 'recruiter',
 		input: z.object({ status: z.enum(POSTING_STATUSES).nullable(), cursor: cursorSchema }),

@@ -67,8 +67,17 @@ describeRules({
 	),
 	'applications/{id}, owned by its recruiter': buildReadCase(
 		'applications',
-		({ owner, colleague }) => ({ applicantId: colleague.id, recruiterId: owner.id }),
+		({ owner, colleague }) => ({
+			applicantId: colleague.id,
+			recruiterId: owner.id,
+			hospitalName: 'Hanbit University Hospital'
+		}),
 		OWNING_RECRUITERS
+	),
+	'applications/{id}, sent to its recruiter’s former hospital': buildReadCase(
+		'applications',
+		({ owner }) => ({ recruiterId: owner.id, hospitalName: 'Daon Hospital' }),
+		[]
 	),
 	'resumes/{userId}': {
 		buildTarget: ({ owner }) => ({

@@ -55,10 +55,8 @@ test('searching and applying', async ({ page, t, capture }) => {
 
 test('a new member’s states', async ({ page, t, capture }) => {
 	const getButton = name => page.getByRole('button', { name, exact: true })
-	await signInAs(
-		page,
-		await createVerifiedDoctor(createDevServerContext(), { publicKey: null, keyVersion: 0 })
-	)
+	await signInAs(page, await createVerifiedDoctor(createDevServerContext()))
+	await page.getByRole('button', { name: t('account:newDevice.confirm') }).click()
 	await page.getByRole('tab', { name: t('account:tabs.jobs') }).click()
 	await getButton(t('jobs:applications.title')).click()
 	await expect(page.getByText(t('jobs:applications.emptyTitle'))).toBeVisible()

@@ -1,7 +1,7 @@
 import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { createDevServerContext } from '@dev/server-context'
 import { signInAs } from '@tests/e2e/support/app'
-import { createStaff, createVerifiedDoctor } from '@tests/support/accounts'
+import { createStaff, createVerifiedDoctor, signInAgain } from '@tests/support/accounts'
 import { createRecruiterRequest } from '@tests/support/jobs'
 
 import { expect, test } from './support/test'
@@ -51,16 +51,13 @@ test('staff', async ({ page, t, capture }) => {
 })
 
 test('a request for rights', async ({ page, t, capture }) => {
-	const doctor = await createVerifiedDoctor(createDevServerContext(), {
-		isModerator: true,
-		publicKey: null,
-		keyVersion: 0
-	})
+	const doctor = await createVerifiedDoctor(createDevServerContext(), { isModerator: true })
 	await doctor.callApi('declineRecruiterRequest', {
 		requestId: await createRecruiterRequest(doctor),
 		reason: t('jobs:requestQueue.presetReasons.unconfirmed')
 	})
 	await signInAs(page, doctor)
+	await page.getByRole('button', { name: t('account:newDevice.confirm') }).click()
 	await getButton(page, t('notifications:title')).click()
 	await getButton(page, t('notifications:kinds.recruiterDecision')).click()
 	await expect(page.getByText(t('jobs:request.declinedTitle'))).toBeVisible()
@@ -69,8 +66,9 @@ test('a request for rights', async ({ page, t, capture }) => {
 	await expect(page.getByText(t('jobs:request.pendingTitle'))).toBeVisible()
 	await capture('11-request-pending')
 
-	const { request } = await doctor.callApi('getOwnRecruiterRequest', {})
-	await doctor.callApi('approveRecruiterRequest', { requestId: request.id })
+	const { callApi } = await signInAgain(doctor)
+	const { request } = await callApi('getOwnRecruiterRequest', {})
+	await callApi('approveRecruiterRequest', { requestId: request.id })
 	await expect(page.getByText(t('jobs:request.grantedTitle'))).toBeVisible()
 	await capture('12-request-granted')
 	await doctor.updateUser({ isRecruiter: false })

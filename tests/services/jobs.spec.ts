@@ -1,5 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase/app'
 import { connectFirestoreEmulator, getDocsFromServer, getFirestore } from 'firebase/firestore'
+import { createStore } from 'zustand/vanilla'
 
 import { createId } from '@core/id'
 import { EMPTY_POSTING_FILTERS } from '@core/jobs/posting'
@@ -30,14 +31,15 @@ const COUNTED_MATCHES_PER_READ = 1000
 let context, member, session
 
 /** The part of a session that reads need, in this test's own project. */
-function connectSession({ id, token: { sessionNumber, verified } }) {
+function connectSession(user) {
+	const { uid, sessionNumber, verified } = user.token
 	const app = initializeApp({ projectId: context.projectId }, createId())
 	const firestore = getFirestore(app)
 	connectFirestoreEmulator(firestore, LOOPBACK_HOST, getPorts().firestore, {
-		mockUserToken: { sub: id, sessionNumber, verified }
+		mockUserToken: { sub: uid, sessionNumber, verified }
 	})
 	registerCleanup(() => deleteApp(app))
-	return { firestore, userId: id }
+	return { firestore, userId: uid, account: createStore(() => ({ user })) }
 }
 
 beforeEach(async () => {

@@ -13,15 +13,17 @@ import {
 import { fetchPage, fetchRecords } from '../firestore/documents'
 import type { Session } from '../session/session'
 
-/** The applications in which the signed-in user is `party`, which is what the rules require of a query. */
+/** States what the rules check: the user is `party`, and a recruiter still recruits for that hospital. */
 export function queryApplications(
-	{ firestore, userId }: Session,
+	{ account, firestore, userId }: Session,
 	party: ApplicationParty,
 	...constraints: QueryConstraint[]
 ): Query {
+	const hospitalName = account.getState().user?.recruiterHospitalName ?? null
 	return query(
 		collection(firestore, 'applications'),
 		where(PARTY_ID_FIELDS[party], '==', userId),
+		...(party === 'recruiter' ? [where('hospitalName', '==', hospitalName)] : []),
 		...constraints
 	)
 }

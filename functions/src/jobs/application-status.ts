@@ -1,3 +1,4 @@
+import type { User } from '@core/account/user'
 import { ApiError } from '@core/api/api-error'
 import type { ApiInput } from '@core/api/operations'
 import { toRecord } from '@core/api/page'
@@ -22,6 +23,12 @@ interface StatusRequest extends ApplicationKey, StatusChange {
 	party: ApplicationParty
 }
 
+/** Consent names a hospital, so a recruiter who moves to another loses their earlier applicants. */
+function isParty(caller: User, party: ApplicationParty, application: Application): boolean {
+	if (application[PARTY_ID_FIELDS[party]] !== caller.id) return false
+	return party === 'applicant' || application.hospitalName === caller.recruiterHospitalName
+}
+
 /** Resolves to false when the change is already stored, as after a lost response. */
 async function commitStatusChange(
 	context: RequestContext,
@@ -30,10 +37,11 @@ async function commitStatusChange(
 	const { caller, firestore } = context
 	const { party, postingId, status, note } = request
 	const snapshot = await firestore.doc(getApplicationPath(request)).get()
-	if (snapshot.get(PARTY_ID_FIELDS[party]) !== caller.id)
+	const application = toRecord<Application>(snapshot)
+	if (!snapshot.exists || !isParty(caller, party, application))
 		throw new ApiError('not-found', `The caller is not the ${party} of id=${snapshot.id}`)
 
-	const { status: previousStatus, history, resumeSnapshot } = toRecord<Application>(snapshot)
+	const { status: previousStatus, history, resumeSnapshot } = application
 	if (previousStatus === status && history.at(-1)?.note === note) return false
 	if (!getNextStatuses(previousStatus, party).includes(status)) {
 		throw new ApiError(

@@ -11,7 +11,11 @@ export async function listRecruiterPostings(
 	{ caller, firestore }: RequestContext,
 	{ status, cursor }: ApiInput<'listRecruiterPostings'>
 ): Promise<Page<RecruiterPosting>> {
-	const postings = queryRecruiterPostings(firestore, caller.id)
+	const postings = queryRecruiterPostings(firestore, caller.id).where(
+		'hospitalName',
+		'==',
+		caller.recruiterHospitalName
+	)
 	const { items, nextCursor } = await readPage<JobPosting>(
 		status ? postings.where('status', '==', status) : postings,
 		{ orderBy: { updatedAt: 'desc' }, cursor }

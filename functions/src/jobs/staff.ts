@@ -47,7 +47,8 @@ export async function inviteStaff(
 			role: 'staff',
 			verification: 'verified',
 			isRecruiter: true,
-			recruiterHospitalName: hospitalName
+			// Rules compare this name exactly, so a repeated invitation keeps its spelling.
+			recruiterHospitalName: user.isRecruiter ? user.recruiterHospitalName : hospitalName
 		} satisfies Partial<User>)
 		appendAuditEntry(context, transaction, {
 			action: 'inviteStaff',

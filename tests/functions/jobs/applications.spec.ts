@@ -187,6 +187,12 @@ describe('setApplicationStatus', () => {
 		expect(await readApplication(applicant, posting)).toMatchObject({ status: 'interview' })
 	})
 
+	it('hides the application from a recruiter who has moved to another hospital', async () => {
+		await recruiter.updateUser({ recruiterHospitalName: 'Daon Hospital' })
+
+		await expect(setStatus('rejected')).rejects.toMatchObject({ code: 'not-found' })
+	})
+
 	it('hides the application from another recruiter', async () => {
 		const caller = await createRecruiter(context)
 

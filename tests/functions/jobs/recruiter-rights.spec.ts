@@ -137,6 +137,14 @@ describe('inviteStaff', () => {
 		])
 	})
 
+	it('keeps the hospital’s spelling when staff are invited again', async () => {
+		const staff = await createStaff(context, { recruiterHospitalName: 'NURI General Hospital' })
+
+		await inviteStaff(staff.email)
+
+		expect((await staff.readUser()).recruiterHospitalName).toBe('NURI General Hospital')
+	})
+
 	it('e-mails the invitation', async () => {
 		await inviteStaff('hr@nuri.test')
 
