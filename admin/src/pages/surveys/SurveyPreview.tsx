@@ -115,7 +115,7 @@ export function SurveyPreview({
 				<div className='grid grid-cols-2 gap-2 border-t bg-surface p-3'>
 					<Button
 						variant='secondary'
-						label={t('common:back')}
+						label={t('previousQuestion')}
 						disabled={index === 0}
 						onClick={() => onSelectQuestion(index - 1)}
 					/>

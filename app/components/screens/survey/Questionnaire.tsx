@@ -70,7 +70,7 @@ export function Questionnaire({ form }: { form: SurveyForm }): ReactElement {
 				{questionIndex > 0 && (
 					<Button
 						variant='secondary'
-						label={t('common:back')}
+						label={t('previousQuestion')}
 						disabled={submission.isPending}
 						onPress={() => updateDraft({ questionIndex: questionIndex - 1 })}
 						className='flex-1'

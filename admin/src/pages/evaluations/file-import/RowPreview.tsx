@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { isPublishable } from '@core/evaluations/evaluation'
@@ -9,7 +9,12 @@ import { Notice, Table } from '@admin/components/ui'
 
 import { useEvaluationColumns } from '../useEvaluationColumns'
 
-export function RowPreview({ rows }: { rows: EvaluationDetails[] }): ReactElement {
+/** Memoized, since the dialog renders again after each saved batch. */
+export const RowPreview = memo(function RowPreview({
+	rows
+}: {
+	rows: EvaluationDetails[]
+}): ReactElement {
 	const { t } = useTranslation('consoleEvaluations')
 	const columns = useEvaluationColumns()
 	const unpublishedCount = rows.filter(row => !isPublishable(row)).length
@@ -38,4 +43,4 @@ export function RowPreview({ rows }: { rows: EvaluationDetails[] }): ReactElemen
 			)}
 		</>
 	)
-}
+})

@@ -100,6 +100,7 @@ describe('a file with a faulty row', () => {
 		['Surgery', 'Surgeon', { code: 'unknownSpecialty', value: 'Surgeon' }],
 		['한빛병원', '가'.repeat(61), { code: 'tooLong', limit: 60 }],
 		['3.1', '3,1', { code: 'extraCells' }],
+		['3.8,4,42,Good teaching', '3,2,4,42,', { code: 'extraCells' }],
 		['Good', '"Good', { code: 'unclosedQuote' }],
 		['3.1', '3.2', { code: 'conflictingRow', otherRow: { rowNumber: 2 } }]
 	])('yields only an issue when %s becomes "%s"', async (value, faultyValue, expectedIssue) => {

@@ -57,11 +57,14 @@ export function parseRow(
 	cells: string[],
 	{ columns }: Header
 ): { details?: EvaluationDetails; issues: ImportIssue[] } {
-	// An unquoted comma has moved the following values into the wrong columns.
-	if (cells.slice(columns.length).some(cell => cell !== ''))
-		return { issues: [{ code: 'extraCells' }] }
-
 	const getCell = (column: ColumnName): string => cells[columns.indexOf(column)] ?? ''
+
+	// An unquoted comma shifts the later values: past the header, or into an empty summary.
+	const hasShiftedValues = cells
+		.slice(columns.length)
+		.some(extraCell => extraCell !== '' || DECIMAL_NUMBER.test(getCell('summary')))
+	if (hasShiftedValues) return { issues: [{ code: 'extraCells' }] }
+
 	const { data: details, error } = evaluationDetailsSchema.safeParse({
 		year: parseInteger(getCell('year')),
 		hospitalName: getCell('hospitalName'),
