@@ -4,7 +4,7 @@ export const newsStrings = defineStrings({
 	en: {
 		title: 'News',
 		emptyTitle: 'No articles yet',
-		emptyMessage: 'Articles from medical media arrive through the day.'
+		emptyMessage: 'New articles arrive through the day.'
 	},
 	ko: {
 		title: '뉴스',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query'
 
 import type { EventCounts } from '@core/calendar/calendar-month'
@@ -11,14 +12,22 @@ import {
 } from '@/services/calendar/event.service'
 
 import { useAppNavigation } from '../useAppNavigation'
+import { useIsAppActive } from '../useIsAppActive'
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
+
+/** A tab stays mounted. Enabling its queries again is what refreshes them when the user returns. */
+function useIsScreenVisible(): boolean {
+	const isAppActive = useIsAppActive()
+	return useIsFocused() && isAppActive
+}
 
 export function useEventCountsQuery(month: string): UseQueryResult<EventCounts> {
 	const session = useSession()
 	return useQuery({
 		queryKey: ['eventCounts', month],
 		queryFn: () => fetchEventCounts(session, month),
+		enabled: useIsScreenVisible(),
 		meta: { isPersisted: true }
 	})
 }
@@ -28,6 +37,7 @@ export function useDayEventsQuery(filter: DayFilter): PagedQuery<CalendarEvent> 
 	return usePagedQuery({
 		queryKey: ['dayEvents', filter],
 		fetchPage: cursor => fetchDayEvents(session, filter, cursor),
+		isEnabled: useIsScreenVisible(),
 		isPersisted: true
 	})
 }

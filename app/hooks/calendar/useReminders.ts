@@ -10,6 +10,7 @@ import {
 } from '@/services/calendar/reminder.service'
 
 import { useFormat } from '../useFormat'
+import { useIsAppActive } from '../useIsAppActive'
 import { useSession } from '../useSession'
 
 export const REMINDERS_QUERY_KEY = ['eventReminders']
@@ -45,10 +46,10 @@ export function useDescribeEvent(): DescribeEvent {
 }
 
 /**
- * Checks the phone's reminders against the server whenever `eventsUpdatedAt`, the time at which the
- * screen loaded its events, changes. A failed check changes nothing and is repeated by the next.
+ * Checks the phone's reminders against the server when the app comes to the foreground, and whenever
+ * `eventsUpdatedAt`, the time at which a screen loaded its events, changes. A failed check changes nothing.
  */
-export function useReminderSync(eventsUpdatedAt: number): void {
+export function useReminderSync(eventsUpdatedAt = 0): void {
 	const session = useSession()
 	const queryClient = useQueryClient()
 	const describeEvent = useDescribeEvent()
@@ -60,7 +61,7 @@ export function useReminderSync(eventsUpdatedAt: number): void {
 			await queryClient.invalidateQueries({ queryKey: REMINDERS_QUERY_KEY })
 			return null
 		},
-		enabled: eventsUpdatedAt > 0,
+		enabled: useIsAppActive(),
 		gcTime: 0
 	})
 }

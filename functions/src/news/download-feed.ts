@@ -46,6 +46,8 @@ export async function downloadFeed(
 	let finalUrl = url
 	try {
 		const { data, headers } = await axios.get<Buffer>(url, {
+			// The other adapters ignore agents, and axios prefers one if `XMLHttpRequest` is defined.
+			adapter: 'http',
 			httpAgent: new RequestFilteringHttpAgent(agentOptions),
 			httpsAgent: new RequestFilteringHttpsAgent(agentOptions),
 			// Through a proxy, the agents would see the proxy's address instead of the feed's.

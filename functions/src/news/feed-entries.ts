@@ -19,6 +19,10 @@ function parseDocument(xml: string): AnyFeed {
 	}
 }
 
+function isPermalink(guid?: { value?: string; isPermaLink?: boolean }): boolean {
+	return guid?.isPermaLink !== false && URL.canParse(guid?.value ?? '')
+}
+
 export function parseFeedEntries(xml: string): FeedEntry[] {
 	const { format, feed } = parseDocument(xml)
 	switch (format) {
@@ -48,8 +52,4 @@ export function parseFeedEntries(xml: string): FeedEntry[] {
 		case 'json':
 			throw new ApiError('feed-malformed', 'format is json; expected RSS or Atom')
 	}
-}
-
-function isPermalink(guid?: { value?: string; isPermaLink?: boolean }): boolean {
-	return guid?.isPermaLink !== false && URL.canParse(guid?.value ?? '')
 }

@@ -23,7 +23,8 @@ export function CalendarScreen(): ReactElement {
 	const { t } = useTranslation(['calendar', 'common'])
 	const { formatCalendarDate } = useFormat()
 	const today = useToday(SEOUL_TIME_ZONE)
-	const [date, setDate] = useState(today)
+	const [selectedDate, setSelectedDate] = useState<string | null>(null)
+	const date = selectedDate ?? today
 	const [type, setType] = useState<EventType | null>(null)
 	const countsQuery = useEventCountsQuery(getMonth(date))
 	const query = useDayEventsQuery({ date, type })
@@ -38,7 +39,7 @@ export function CalendarScreen(): ReactElement {
 						<IconButton
 							icon={CalendarCheck}
 							accessibilityLabel={t('goToToday')}
-							onPress={() => setDate(today)}
+							onPress={() => setSelectedDate(null)}
 						/>
 						<NotificationBell />
 					</>
@@ -75,7 +76,7 @@ export function CalendarScreen(): ReactElement {
 						<MonthCard
 							today={today}
 							selectedDate={date}
-							onSelectDate={setDate}
+							onSelectDate={setSelectedDate}
 							eventCounts={countsQuery.data ?? {}}
 							visibleTypes={type ? [type] : EVENT_TYPES}
 						/>
