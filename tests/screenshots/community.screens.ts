@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test'
 
 import { DAY_MS } from '@core/time/durations'
 
+import { drawRidges } from '@dev/seed/community/post-drawings'
 import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
+import { renderJpeg } from '@dev/seed/seed-image'
 import { createDevServerContext } from '@dev/server-context'
 import { signInAs } from '@tests/e2e/support/app'
 import { pickImage } from '@tests/e2e/support/image-picker'
@@ -11,7 +13,6 @@ import { createVerifiedDoctor } from '@tests/support/accounts'
 
 import { expect, test } from './support/test'
 
-const NO_DEVICE_KEY = { publicKey: null, keyVersion: 0 }
 const HOT_POST_TITLE = 'How do you recover after a 36-hour shift?'
 
 /** A string matches the whole name. The last match is the one in the footer or the top sheet. */
@@ -89,7 +90,11 @@ test('a thread and a club', async ({ page, t, capture }) => {
 	await confirmDialog(page, t('common:cancel'))
 	await pressButton(page, t('community:comment.replyTo', { name: handleName }))
 	await capture('post-reply')
-	await pressButton(page, t('common:back'))
+	await pressButton(page, t('community:board.anonymous'))
+	await page.getByRole('button', { name: HOT_POST_TITLE }).hover()
+	await page.mouse.wheel(0, 10_000)
+	await page.getByRole('link').scrollIntoViewIfNeeded()
+	await capture('board-ad')
 	await pressButton(page, t('common:back'))
 
 	await pressButton(page, /^Weekend hikers/)
@@ -116,10 +121,12 @@ test('my posts and a hidden post', async ({ page, t, capture }) => {
 })
 
 test('a new club and its first post', async ({ page, t, capture }) => {
+	test.slow()
 	const context = createDevServerContext()
-	const doctor = await createVerifiedDoctor(context, NO_DEVICE_KEY)
+	const doctor = await createVerifiedDoctor(context)
 	const banReference = context.firestore.doc(`postingBans/${doctor.id}`)
 	await signInAs(page, doctor)
+	await pressButton(page, t('account:newDevice.confirm'))
 	await page.getByRole('tab', { name: t('account:tabs.community') }).click()
 	await pressButton(page, t('community:club.create'))
 	await getTextBox(page, t('community:club.form.name')).fill('Post-call swimmers')
@@ -140,7 +147,8 @@ test('a new club and its first post', async ({ page, t, capture }) => {
 		'The one by the station (02-000-0000) is closed until March.'
 	)
 	await pressButton(page, t('community:composer.addPhoto'))
-	await pickImage(page)
+	const { bytes } = await renderJpeg(drawRidges('#5aa2e6', '#e3f1ff', 60))
+	await pickImage(page, { jpeg: Buffer.from(bytes) })
 	await capture('composer')
 	await pressButton(page, t('community:composer.postAnonymously'))
 	await capture('personal-data-warning')
@@ -192,10 +200,11 @@ test('a new club and its first post', async ({ page, t, capture }) => {
 })
 
 test('a blocked anonymous author', async ({ page, t, capture }) => {
-	const doctor = await createVerifiedDoctor(createDevServerContext(), NO_DEVICE_KEY)
+	const doctor = await createVerifiedDoctor(createDevServerContext())
 	for (const anonHandle of [1, 3])
 		await doctor.callApi('blockAnonymousAuthor', { postId: 'long-shift-recovery', anonHandle })
 	await signInAs(page, doctor)
+	await pressButton(page, t('account:newDevice.confirm'))
 	await page.getByRole('tab', { name: t('account:tabs.more') }).click()
 	await pressButton(page, t('settings:blocked.title'))
 	await page.getByRole('radio').last().click()

@@ -7,7 +7,7 @@ import { View } from 'react-native'
 import { Badge, Button, Card, Spinner, Text } from '@/components/ui'
 import { usePostQueue } from '@/hooks/community/usePostQueue'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
+import { useConfirm } from '@/hooks/useConfirm'
 import { useDynamicTranslation } from '@/hooks/useDynamicTranslation'
 import type { QueuedPost } from '@/services/community/post-queue'
 
@@ -21,12 +21,17 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactElement {
 	const { t } = useTranslation(['community', 'common'])
 	const translate = useDynamicTranslation()
 	const navigation = useAppNavigation()
-	const confirmDiscard = useConfirmDiscard()
+	const confirm = useConfirm()
 	const queue = usePostQueue()
 	const { status, failure } = post
 
 	async function discardPost(): Promise<void> {
-		if (await confirmDiscard()) await queue.discardPost(post)
+		const isConfirmed = await confirm({
+			title: t('post.deleteTitle'),
+			confirmLabel: t('common:delete'),
+			isDestructive: true
+		})
+		if (isConfirmed) await queue.discardPost(post)
 	}
 
 	return (
@@ -64,7 +69,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactElement {
 						<Button
 							size='sm'
 							variant='danger'
-							label={t('common:discard.confirm')}
+							label={t('common:delete')}
 							onPress={discardPost}
 						/>
 					</View>

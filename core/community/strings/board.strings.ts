@@ -67,7 +67,7 @@ export const boardStrings = defineStrings({
 			write: '글쓰기',
 			emptyTitle: '아직 글이 없어요',
 			emptyMessage: '궁금한 점을 묻거나 경험을 나눠 보세요.',
-			emptyReadOnlyMessage: '새 글이 올라오면 여기에 보여요. 아래로 당겨 새로고침해 보세요.'
+			emptyReadOnlyMessage: '아래로 당겨 새 글을 확인해 보세요.'
 		},
 		lock: {
 			title: '읽기만 가능한 게시판이에요',

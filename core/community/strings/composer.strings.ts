@@ -23,7 +23,8 @@ export const composerStrings = defineStrings({
 			postAnonymously: 'Post anonymously',
 			postAs: 'Post as {{name}}',
 			draftSaved: 'Draft saved',
-			discardDraft: 'Discard draft'
+			deleteDraft: 'Delete draft',
+			deleteDraftTitle: 'Delete this draft?'
 		},
 		personalData: {
 			residentNumber: 'This looks like a resident registration number',
@@ -60,7 +61,8 @@ export const composerStrings = defineStrings({
 			postAnonymously: '익명으로 올리기',
 			postAs: '{{name}} 이름으로 올리기',
 			draftSaved: '임시 저장됨',
-			discardDraft: '임시 저장 글 삭제'
+			deleteDraft: '임시 저장 글 삭제',
+			deleteDraftTitle: '임시 저장한 글을 삭제할까요?'
 		},
 		personalData: {
 			residentNumber: '주민등록번호가 포함된 것 같아요',

@@ -33,7 +33,7 @@ it('anonymity: warns that an anonymous author is easy to guess in a club of four
 		api: { getClub: () => buildClub({ memberCount: 4 }) }
 	})
 
-	fireEvent(screen.getByRole('switch', { name: 'Anonymous' }), 'valueChange', true)
+	fireEvent(screen.getByLabelText('Anonymous'), 'valueChange', true)
 
 	expect(await screen.findByText(/an anonymous author is easy to guess/)).toBeOnTheScreen()
 })

@@ -11,7 +11,7 @@ import { useClubQuery } from '@/hooks/community/useClubQueries'
 import { useCommunityNames } from '@/hooks/community/useCommunityNames'
 import { usePostQueue } from '@/hooks/community/usePostQueue'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
+import { useConfirm } from '@/hooks/useConfirm'
 import { useStoredValue } from '@/hooks/useStoredValue'
 import { useToast } from '@/hooks/useToast'
 import type { ScreenProps } from '@/navigation/route-table'
@@ -24,7 +24,7 @@ export function NewPostScreen({ route }: ScreenProps<{ boardId: string }>): Reac
 	const { showError } = useToast()
 	const { boardId } = route.params
 	const navigation = useAppNavigation()
-	const confirmDiscard = useConfirmDiscard()
+	const confirm = useConfirm()
 	const queue = usePostQueue()
 	const { data: club } = useClubQuery(getBoard(boardId).clubId)
 	const boardName = useCommunityNames().getBoardName(boardId, club?.name)
@@ -46,8 +46,13 @@ export function NewPostScreen({ route }: ScreenProps<{ boardId: string }>): Reac
 		return saveDraft(null)
 	}
 
-	async function discardDraft(): Promise<void> {
-		if (!(await confirmDiscard())) return
+	async function deleteDraft(): Promise<void> {
+		const isConfirmed = await confirm({
+			title: t('composer.deleteDraftTitle'),
+			confirmLabel: t('common:delete'),
+			isDestructive: true
+		})
+		if (!isConfirmed) return
 		await closeDraft()
 		navigation.goBack()
 	}
@@ -66,8 +71,8 @@ export function NewPostScreen({ route }: ScreenProps<{ boardId: string }>): Reac
 					draft && (
 						<IconButton
 							icon={Trash2}
-							accessibilityLabel={t('composer.discardDraft')}
-							onPress={discardDraft}
+							accessibilityLabel={t('composer.deleteDraft')}
+							onPress={deleteDraft}
 						/>
 					)
 				}

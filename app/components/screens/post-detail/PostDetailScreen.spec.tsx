@@ -116,3 +116,25 @@ it("blocks an anonymous commenter by the thread's handle", async () => {
 		expect(blockAnonymousAuthor).toHaveBeenCalledWith({ postId: 'post', anonHandle: 2 })
 	)
 })
+
+it('reports a comment with its reason', async () => {
+	const createReport = jest.fn(() => ({ isDuplicate: false }))
+	await renderThread({ comments: [buildComment('first')], api: { createReport } })
+
+	await pressButton('Options for the comment by Anon 2')
+	await pressButton('Report')
+	fireEvent.press((await screen.findAllByRole('radio'))[0])
+	await pressButton('Send report')
+
+	await waitFor(() =>
+		expect(createReport.mock.calls).toMatchObject([
+			[{ target: { type: 'comment', id: 'first', parentId: 'post' }, reason: 'privacy' }]
+		])
+	)
+})
+
+it('attributes the post of a deleted account to "deleted member"', async () => {
+	await renderThread({ post: { author: { kind: 'deleted' } } })
+
+	expect(screen.getByText('deleted member')).toBeOnTheScreen()
+})

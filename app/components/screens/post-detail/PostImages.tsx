@@ -9,17 +9,26 @@ import { ImageViewer } from '@/components/media/ImageViewer'
 import { RemoteImage } from '@/components/media/RemoteImage'
 import { Touchable } from '@/components/ui'
 
+const GRID_ASPECT_RATIO = 4 / 3
+const MIN_ASPECT_RATIO = 3 / 4
+const MAX_ASPECT_RATIO = 4
+
 interface PostImagesProps {
 	images: PostImage[]
 	/** Renews the signed URLs. */
 	onRetry(): unknown
 }
 
-/** A two-column grid. With an odd count, the first image takes a whole row. */
+/** A two-column grid. With an odd count, the first image takes a whole row; a lone one keeps its shape. */
 export function PostImages({ images, onRetry }: PostImagesProps): ReactElement {
 	const { t } = useTranslation('community')
 	const [viewer, setViewer] = useState({ isOpen: false, initialIndex: 0 })
+	const [loadedAspectRatio, setLoadedAspectRatio] = useState(GRID_ASPECT_RATIO)
 	const sources = images.map(toPostImageSource)
+	const aspectRatio =
+		images.length === 1
+			? Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, loadedAspectRatio))
+			: GRID_ASPECT_RATIO
 
 	return (
 		<View className='flex-row flex-wrap gap-1.5'>
@@ -34,7 +43,8 @@ export function PostImages({ images, onRetry }: PostImagesProps): ReactElement {
 						source={source}
 						accessibilityLabel=''
 						className='w-full rounded-control border border-border'
-						style={{ aspectRatio: 4 / 3 }}
+						style={{ aspectRatio }}
+						onLoad={({ width, height }) => setLoadedAspectRatio(width / height)}
 					/>
 				</Touchable>
 			))}
