@@ -34,6 +34,16 @@ describe('createBucketMediaStore', () => {
 		)
 	})
 
+	it('reports an outage of the bucket as unavailable, which queues retry', async () => {
+		jest.spyOn(console, 'error').mockImplementation()
+		const error = Object.assign(new Error('Service Unavailable'), { code: 503 })
+		const store = createBucketMediaStore({
+			file: () => ({ exists: () => Promise.reject(error) })
+		})
+
+		await expect(store.hasObject('post/1')).rejects.toMatchObject({ code: 'unavailable' })
+	})
+
 	it('signs a download over HTTPS', async () => {
 		const url = await createSigningStore('download').createDownloadUrl('post/1')
 

@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore'
 import {
 	type CallableFunction,
 	type CallableRequest,
@@ -14,6 +15,7 @@ import { FUNCTIONS_REGION } from '@core/api/region'
 
 import type { ServerContext } from './context'
 import { type Domain, handleDomainRequest } from './domain-request'
+import { hasErrorCode } from './has-error-code'
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>
 
@@ -28,6 +30,17 @@ const STATUSES: Partial<Record<ApiErrorCode, FunctionsErrorCode>> = {
 	'rate-limited': 'resource-exhausted'
 }
 
+/** Failures of Firestore and Auth after which the same request may succeed. */
+const TRANSIENT_ERROR_CODES = [
+	GrpcStatus.ABORTED,
+	GrpcStatus.DEADLINE_EXCEEDED,
+	GrpcStatus.INTERNAL,
+	GrpcStatus.RESOURCE_EXHAUSTED,
+	GrpcStatus.UNAVAILABLE,
+	'app/network-error',
+	'app/network-timeout'
+]
+
 function toHttpsError({ code, message, parameters }: ApiError): HttpsError {
 	return new HttpsError(STATUSES[code] ?? 'failed-precondition', message, { code, parameters })
 }
@@ -41,8 +54,9 @@ export function createCallable(
 		} catch (error) {
 			if (error instanceof ApiError) throw toHttpsError(error)
 			logger.error('Unhandled error in a callable', error)
+			const code = hasErrorCode(error, TRANSIENT_ERROR_CODES) ? 'unavailable' : 'internal'
 			throw toHttpsError(
-				new ApiError('internal', 'The request failed; the server log has the cause')
+				new ApiError(code, 'The request failed; the server log has the cause')
 			)
 		}
 	})

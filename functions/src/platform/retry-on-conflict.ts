@@ -3,6 +3,8 @@ import { GrpcStatus } from 'firebase-admin/firestore'
 import { ApiError } from '@core/api/api-error'
 import { waitForDelay } from '@core/async/timers'
 
+import { hasErrorCode } from './has-error-code'
+
 const MAX_ATTEMPT_COUNT = 30
 const JITTER_STEP_MS = 20
 
@@ -12,15 +14,6 @@ const CONFLICT_STATUSES: unknown[] = [
 	GrpcStatus.FAILED_PRECONDITION,
 	GrpcStatus.NOT_FOUND
 ]
-
-function isWriteConflict(error: unknown): error is Error {
-	return (
-		typeof error === 'object' &&
-		error !== null &&
-		'code' in error &&
-		CONFLICT_STATUSES.includes(error.code)
-	)
-}
 
 /**
  * Optimistic concurrency for contended documents, where transactions wait on each other's locks.
@@ -34,7 +27,7 @@ export async function retryOnConflict<Result>(
 		try {
 			return await attemptWrite()
 		} catch (error) {
-			if (!isWriteConflict(error)) throw error
+			if (!hasErrorCode(error, CONFLICT_STATUSES)) throw error
 			if (attemptCount === MAX_ATTEMPT_COUNT) {
 				console.error(`Write conflict after attemptCount=${attemptCount}`, error)
 				throw new ApiError(
