@@ -144,6 +144,21 @@ describe('deleteExpiredRecords', () => {
 		expect(await readAllDocuments(context.firestore)).toEqual(currentDocuments)
 	})
 
+	it('keeps a code that replaces an expired one during the run', async () => {
+		await writeDocuments({ 'signInCodes/kim': { expiresAt: NOW - 1 } })
+		const batch = context.firestore.batch()
+		const commitDeletion = batch.commit.bind(batch)
+		jest.spyOn(context.firestore, 'batch').mockReturnValueOnce(batch)
+		jest.spyOn(batch, 'commit').mockImplementation(async () => {
+			await writeDocuments({ 'signInCodes/kim': { expiresAt: NOW + 1 } })
+			return commitDeletion()
+		})
+
+		await deleteExpiredRecords(context)
+
+		expect(await countRecords(context.firestore.collection('signInCodes'))).toBe(1)
+	})
+
 	it('deletes more records than one batch holds', async () => {
 		await writeDocuments(
 			Object.fromEntries(

@@ -14,6 +14,8 @@ import { type Page, type PageRequest, getTieBreakDirection, toPage, toRecord } f
 import { idSchema } from '@core/id'
 import { LIMITS } from '@core/limits'
 
+import { retryOnConflict } from './retry-on-conflict'
+
 const BATCH_SIZE = 200
 
 export async function findRecord<Item>(
@@ -88,12 +90,16 @@ export async function processInBatches(
 	}
 }
 
+/** A document that is written after the query, such as a renewed sign-in code, must match again. */
 export function deleteMatches(query: Query): Promise<void> {
-	return processInBatches(query, snapshots => {
-		const batch = query.firestore.batch()
-		for (const snapshot of snapshots) batch.delete(snapshot.ref)
-		return batch.commit()
-	})
+	return retryOnConflict(() =>
+		processInBatches(query, snapshots => {
+			const batch = query.firestore.batch()
+			for (const { ref, updateTime } of snapshots)
+				batch.delete(ref, { lastUpdateTime: updateTime })
+			return batch.commit()
+		})
+	)
 }
 
 export function updateMatches(query: Query, changes: UpdateData<DocumentData>): Promise<void> {
