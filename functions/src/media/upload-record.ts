@@ -30,7 +30,7 @@ export function toUploadRecord(snapshot: DocumentSnapshot): UploadRecord | null 
 export function buildPendingUpload(
 	context: ServerContext,
 	path: string,
-	ownerId: string
+	ownerId: string | null
 ): UploadRecord {
 	return {
 		path,

@@ -13,7 +13,7 @@ import { computeKeyedHash } from '../platform/keyed-hash'
 import { consumeRateLimit } from '../platform/rate-limit'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import { type ReportCase, getCaseReference } from './report-case'
-import { copyEvidenceImages } from './report-evidence'
+import { attachEvidence, copyEvidenceImages } from './report-evidence'
 import type { ReportedContent } from './report-target'
 import { REPORT_TARGET_HANDLERS } from './report-target-handlers'
 
@@ -98,6 +98,7 @@ async function commitReport(
 		isHidden: reportCase.isHidden || hasHiddenTarget
 	})
 	transaction.create(context.firestore.doc(`reports/${report.id}`), report)
+	attachEvidence(context, transaction, report.snapshot.imagePaths)
 	return hasHiddenTarget
 }
 

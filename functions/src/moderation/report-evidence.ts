@@ -1,11 +1,38 @@
+import type { Transaction } from 'firebase-admin/firestore'
 import { createHash, subtle } from 'node:crypto'
 
 import type { Report, ReportSnapshot } from '@core/moderation/report'
 
+import { REFERENCED_FIELDS, buildPendingUpload, getUploadReference } from '../media/upload-record'
 import type { ServerContext } from '../platform/context'
+import { findRecord } from '../platform/documents'
 import { computeKeyedHash } from '../platform/keyed-hash'
+import { retryOnConflict } from '../platform/retry-on-conflict'
 
 const IV_BYTE_LENGTH = 12
+
+/** Until its report commits, a copy is a pending upload, which the scheduled cleanup finds. */
+function reserveEvidencePath(context: ServerContext, path: string): Promise<void> {
+	const reference = getUploadReference(context, path)
+	return retryOnConflict(async () => {
+		if (!(await findRecord(reference)))
+			await reference.create(buildPendingUpload(context, path, null))
+	})
+}
+
+export function attachEvidence(
+	context: ServerContext,
+	transaction: Transaction,
+	paths: string[]
+): void {
+	for (const path of paths) {
+		transaction.set(getUploadReference(context, path), {
+			path,
+			ownerId: null,
+			...REFERENCED_FIELDS
+		})
+	}
+}
 
 /** Copies the images that still exist. Reports on one target share each copy. */
 export async function copyEvidenceImages(
@@ -17,8 +44,10 @@ export async function copyEvidenceImages(
 		imagePaths.map(async path => {
 			if (!(await context.mediaStore.hasObject(path))) return null
 			const evidencePath = `evidence/${computeKeyedHash(context, 'evidence', caseId, path)}`
-			if (!(await context.mediaStore.hasObject(evidencePath)))
+			if (!(await context.mediaStore.hasObject(evidencePath))) {
+				await reserveEvidencePath(context, evidencePath)
 				await context.mediaStore.copyObject(path, evidencePath)
+			}
 			return evidencePath
 		})
 	)
