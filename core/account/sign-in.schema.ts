@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { LANGUAGES } from '../i18n/define-strings'
+import { createId, idSchema } from '../id'
 import { LIMITS } from '../limits'
 import { emailSchema } from '../text/text.schema'
 
@@ -16,7 +17,9 @@ export const requestCodeSchema = z.object({
 
 export const verifyCodeSchema = z.object({
 	email: emailSchema,
-	code: z.string().overwrite(normalizeSignInCode).length(LIMITS.signInCodeLength)
+	code: z.string().overwrite(normalizeSignInCode).length(LIMITS.signInCodeLength),
+	/** A used code works again only with the same random id, so that a lost response can be retried. */
+	requestId: idSchema.default(createId)
 })
 
 export type RequestCodeInput = z.output<typeof requestCodeSchema>

@@ -45,6 +45,7 @@ async function issueCode(
 	const signInCode: SignInCode = {
 		codeHash: hashSignInCode(context, email, code),
 		attemptCount: 0,
+		usedBy: null,
 		language,
 		expiresAt: context.getTime() + LIMITS.signInCodeLifetimeMs
 	}

@@ -9,6 +9,8 @@ import { computeKeyedHash } from '../platform/keyed-hash'
 export interface SignInCode {
 	codeHash: string
 	attemptCount: number
+	/** The keyed hash of the `requestId` that used the code. */
+	usedBy: string | null
 	language: Language
 	expiresAt: number
 }

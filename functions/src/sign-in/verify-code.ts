@@ -4,6 +4,7 @@ import { LIMITS } from '@core/limits'
 
 import { findOrCreateUser } from '../account/find-or-create-user'
 import type { ServerContext } from '../platform/context'
+import { computeKeyedHash } from '../platform/keyed-hash'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import { createSessionToken } from './session-token'
 import { type SignInCode, getSignInCodeReference, hashSignInCode } from './sign-in-code'
@@ -20,13 +21,16 @@ function createAttemptError(attemptCount: number): ApiError {
 /** A guess is answered only after its write commits, so concurrent guesses cannot share one try. */
 async function consumeCode(
 	context: ServerContext,
-	{ email, code }: VerifyCodeInput
+	{ email, code, requestId }: VerifyCodeInput
 ): Promise<SignInCode> {
 	const snapshot = await getSignInCodeReference(context, email).get()
 	const signInCode = snapshot.data() as SignInCode | undefined
 	if (!signInCode || signInCode.expiresAt <= context.getTime()) {
 		throw new ApiError('code-expired', 'No unexpired code exists for the address')
 	}
+	const usedBy = computeKeyedHash(context, 'signInRequest', requestId)
+	if (signInCode.usedBy && signInCode.usedBy !== usedBy)
+		throw new ApiError('code-expired', 'Another request has used the code')
 	if (signInCode.attemptCount >= LIMITS.signInCodeAttemptCount)
 		throw createAttemptError(signInCode.attemptCount)
 
@@ -36,7 +40,7 @@ async function consumeCode(
 		await snapshot.ref.update({ attemptCount }, precondition)
 		throw createAttemptError(attemptCount)
 	}
-	await snapshot.ref.delete(precondition)
+	await snapshot.ref.update({ usedBy }, precondition)
 	return signInCode
 }
 

@@ -1,3 +1,4 @@
+import { createId } from '@core/id'
 import { HOUR_MS, MINUTE_MS } from '@core/time/durations'
 
 import { computeKeyedHash } from '@functions/platform/keyed-hash'
@@ -30,7 +31,7 @@ function getWrongCode(code, offset = 1) {
 
 /** Resolves to the payload of the custom token. */
 async function submitCode(code, email = EMAIL) {
-	const { token } = await verifyCode(context, { email, code })
+	const { token } = await verifyCode(context, { email, code, requestId: createId() })
 	return JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString())
 }
 

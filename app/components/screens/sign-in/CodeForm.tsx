@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { createId } from '@core/id'
 import { LIMITS } from '@core/limits'
 
 import { Button, FieldError, Notice, Text, TextButton } from '@/components/ui'
@@ -30,11 +31,13 @@ export function CodeForm({
 	const { formatCountdown } = useFormat()
 	const services = useAppServices()
 	const [code, setCode] = useState('')
+	const [requestId] = useState(createId)
 	const expirySeconds = useCountdown(sentAt + LIMITS.signInCodeLifetimeMs)
 	const resendSeconds = useCountdown(sentAt + RESEND_DELAY_MS)
 	const resend = useRequestCodeMutation(onResent)
 	const verification = useMutation({
-		mutationFn: (enteredCode: string) => signInWithCode(services, { email, code: enteredCode })
+		mutationFn: (enteredCode: string) =>
+			signInWithCode(services, { email, code: enteredCode, requestId })
 	})
 	const { fieldError, retryMessage } = useSignInError(verification.error)
 	const isVerifying = verification.isPending || verification.isSuccess
