@@ -206,7 +206,9 @@ service cloud.firestore {
 
 		match /applications/{applicationId} {
 			allow read: if isOwningMember(resource.data.applicantId);
-			allow read: if isOwningRecruiter(resource.data.recruiterId);
+			// The applicant's consent names the hospital.
+			allow read: if isOwningRecruiter(resource.data.recruiterId)
+				&& resource.data.hospitalName == getCaller().recruiterHospitalName;
 		}
 
 		match /resumes/{userId} {
