@@ -10,6 +10,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@core/time/durations'
 
 import { isOffline, subscribeToReconnect } from '@/services/connection/connection.service'
 import type { Session } from '@/services/session/session'
+import { logCacheFailure } from '@/services/storage/cache-failure'
 import type { EncryptedStorage } from '@/services/storage/encrypted-storage'
 
 declare module '@tanstack/react-query' {
@@ -93,14 +94,17 @@ export function createQueryClient({ connection, signal, storage }: Session): Que
 		const isManualUpdate =
 			event.type === 'updated' && event.action.type === 'success' && event.action.manual
 		if (isManualUpdate && isPersistedQuery(event.query))
-			void persister.persistQuery(event.query)
+			persister.persistQuery(event.query).catch(logCacheFailure)
 	})
 	const unsubscribe = subscribeToReconnect(
 		connection,
 		() => void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
 	)
 	// Deferred, since it decrypts every stored query.
-	const cleanupTimer = setTimeout(() => void persister.persisterGc(), MINUTE_MS)
+	const cleanupTimer = setTimeout(
+		() => void persister.persisterGc().catch(logCacheFailure),
+		MINUTE_MS
+	)
 
 	signal.addEventListener('abort', () => {
 		unsubscribe()

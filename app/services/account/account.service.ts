@@ -10,6 +10,7 @@ import { fetchRecord } from '../firestore/documents'
 import { observeRecord } from '../firestore/listeners'
 import { maintainListener } from '../firestore/live-value'
 import type { AccountState, Session, SessionScope } from '../session/session'
+import { logCacheFailure } from '../storage/cache-failure'
 
 const STORAGE_KEY = 'account'
 
@@ -20,7 +21,7 @@ export async function watchAccount(scope: SessionScope): Promise<StoreApi<Accoun
 	const account = createStore<AccountState>(
 		() => cachedState ?? { user: null, hasVerifiedClaim: false }
 	)
-	account.subscribe(state => void storage.writeValue(STORAGE_KEY, state))
+	account.subscribe(state => void storage.writeValue(STORAGE_KEY, state).catch(logCacheFailure))
 
 	maintainListener<User | null>(
 		signal,

@@ -3,6 +3,7 @@ import { type StoreApi, createStore } from 'zustand/vanilla'
 import { type ApiError, toApiError } from '@core/api/api-error'
 import { getBackoffDelayMs } from '@core/async/timers'
 
+import { logCacheFailure } from '../storage/cache-failure'
 import type { EncryptedStorage } from '../storage/encrypted-storage'
 import type { ValueObserver } from './listeners'
 
@@ -57,13 +58,13 @@ export function createLiveValue<Value>(
 ): LiveValue<Value> {
 	const store = createStore<LiveValueState<Value>>(() => ({ value: undefined, error: null }))
 
-	void storage.readValue<{ value: Value }>(storageKey).then(cached => {
+	storage.readValue<{ value: Value }>(storageKey).then(cached => {
 		if (cached && store.getState().value === undefined) store.setState(cached)
-	})
+	}, logCacheFailure)
 	maintainListener(signal, subscribe, {
 		onValue(value) {
 			store.setState({ value, error: null })
-			void storage.writeValue(storageKey, { value })
+			storage.writeValue(storageKey, { value }).catch(logCacheFailure)
 		},
 		onError: error => store.setState({ error: toApiError(error) })
 	})

@@ -6,6 +6,7 @@ import { type ApiError, toApiError } from '@core/api/api-error'
 import { getDeviceKeyName } from '@/libs/device/key-store'
 
 import type { AppServices } from '../app-services'
+import { logCacheFailure } from '../storage/cache-failure'
 import { type SignOutReason, openSession } from './open-session'
 import type { Session } from './session'
 
@@ -55,7 +56,7 @@ export function startSessionManager(
 		const controller = new AbortController()
 		current = { userId, controller }
 		try {
-			await keyValueStore.setItem(ACTIVE_USER_ID_KEY, userId)
+			await keyValueStore.setItem(ACTIVE_USER_ID_KEY, userId).catch(logCacheFailure)
 			const session = await openSession(services, {
 				userId,
 				signal: controller.signal,
@@ -78,11 +79,11 @@ export function startSessionManager(
 	/** Auth dropped the sign-in by itself. The outbox stays on disk for the next one. */
 	function handleLostSignIn(): void {
 		closeSession()
-		void keyValueStore.removeItem(ACTIVE_USER_ID_KEY)
+		keyValueStore.removeItem(ACTIVE_USER_ID_KEY).catch(logCacheFailure)
 		store.setState({ status: 'signedOut', reason: 'session-revoked' }, true)
 	}
 
-	void keyValueStore.getItem(ACTIVE_USER_ID_KEY).then(activeUserId => {
+	function followSignIn(activeUserId: string | null): void {
 		if (signal.aborted) return
 		if (activeUserId) void startSession(activeUserId)
 		else store.setState({ status: 'signedOut', reason: null }, true)
@@ -93,7 +94,9 @@ export function startSessionManager(
 			else handleLostSignIn()
 		})
 		signal.addEventListener('abort', unsubscribe)
-	})
+	}
+
+	void keyValueStore.getItem(ACTIVE_USER_ID_KEY).catch(logCacheFailure).then(followSignIn)
 	signal.addEventListener('abort', closeSession)
 	return store
 }

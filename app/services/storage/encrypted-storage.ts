@@ -1,5 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js'
 
+import { createSerialQueue } from '@core/async/serial-queue'
+
 import type { Cipher } from '@/libs/device/cipher'
 import type { KeyValueStore } from '@/libs/device/key-value-store'
 
@@ -27,15 +29,10 @@ export function createEncryptedStorage({
 	secretKey,
 	namespace
 }: EncryptedStorageOptions): EncryptedStorage {
-	let lastOperation: Promise<unknown> = Promise.resolve()
 	let isDestroyed = false
 
 	// Encryption is asynchronous, so without a queue an older write could land after a newer one.
-	function enqueueOperation<Result>(runOperation: () => Promise<Result>): Promise<Result> {
-		const result = lastOperation.then(runOperation, runOperation)
-		lastOperation = result
-		return result
-	}
+	const enqueueOperation = createSerialQueue()
 
 	async function listStoredKeys(keyPrefix: string): Promise<string[]> {
 		const storedKeys = await keyValueStore.getAllKeys()
