@@ -20,7 +20,7 @@ import { type UnsentPost, getPostDraftKey } from '@/services/community/unsent-po
 import { PostForm } from './PostForm'
 
 export function NewPostScreen({ route }: ScreenProps<{ boardId: string }>): ReactElement {
-	const { t } = useTranslation('community')
+	const { t } = useTranslation(['community', 'common'])
 	const { showError } = useToast()
 	const { boardId } = route.params
 	const navigation = useAppNavigation()
