@@ -4,7 +4,7 @@ import { registerCleanup, runCleanups } from '@tests/support/cleanup'
 
 import { openApp } from './support/app'
 import { clickButton, openConsole } from './support/console'
-import { createApplicant } from './support/console-records'
+import { createApplicant, createDoctor } from './support/console-records'
 import { expect, test } from './support/test'
 
 test.afterEach(() => runCleanups())
@@ -12,8 +12,8 @@ test.afterEach(() => runCleanups())
 /** Opens the first of two adjacent credentials at the head of the queue. */
 async function openAdjacentCredentials(browser) {
 	const submittedAt = Date.now() - 30 * DAY_MS
-	const first = await createApplicant('First Applicant', submittedAt)
-	const second = await createApplicant('Second Applicant', submittedAt + 1)
+	const first = await createApplicant('First Applicant', { submittedAt })
+	const second = await createApplicant('Second Applicant', { submittedAt: submittedAt + 1 })
 	for (const { context, credentialId } of [first, second]) {
 		registerCleanup(() => context.firestore.doc(`credentials/${credentialId}`).delete())
 	}
@@ -75,6 +75,15 @@ test('console: a rejection gives the applicant the chosen preset reason', async 
 	await expect
 		.poll(applicant.readUser)
 		.toMatchObject({ verification: 'rejected', rejectReason: reason })
+})
+
+test('console: a number that a member already holds gets a warning', async ({ browser }) => {
+	const { number } = (await createDoctor()).latestCredential
+	const applicant = await createApplicant('박지우', { number })
+
+	const page = await openConsole(browser, { path: applicant.reviewPath })
+
+	await expect(page.getByText('A verified member already holds this number.')).toBeVisible()
 })
 
 test('console: a credential photo zooms and rotates', async ({ browser }) => {

@@ -84,7 +84,7 @@ export const consoleStrings = defineStrings({
 		themes: { system: '시스템', light: '라이트', dark: '다크' },
 		pages: {
 			overview: '현황',
-			credentials: '자격 심사',
+			credentials: '인증 심사',
 			recruiters: '채용 담당자',
 			reports: '신고',
 			members: '회원',

@@ -9,12 +9,15 @@ export function createDoctor(overrides = {}) {
 	return createVerifiedDoctor(createDevServerContext(), overrides)
 }
 
-export async function createApplicant(name: string, submittedAt = Date.now()) {
+export async function createApplicant(
+	name: string,
+	{ submittedAt = Date.now(), number = String(randomInt(100_000, 1_000_000)) } = {}
+) {
 	const context = { ...createDevServerContext(), getTime: () => submittedAt }
 	const account = await createAccount(context)
 	const { credentialId } = await submitCredential(account, {
 		name,
-		number: String(randomInt(100_000, 1_000_000))
+		number
 	})
 	return { ...account, credentialId, reviewPath: `/credentials?id=${credentialId}` }
 }

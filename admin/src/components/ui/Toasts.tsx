@@ -2,11 +2,11 @@ import { CircleAlert, CircleCheck } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { Toaster } from 'sonner'
 
-/** At the top, where a toast covers no decision button. */
+/** In the corner where a toast covers neither the next applicant's name nor a decision button. */
 export function Toasts(): ReactElement {
 	return (
 		<Toaster
-			position='top-center'
+			position='bottom-left'
 			icons={{
 				success: <CircleCheck size={18} className='text-success' />,
 				error: <CircleAlert size={18} className='text-danger' />

@@ -9,8 +9,8 @@ type AuditedOperation = Exclude<ModeratorOperation, `${'get' | 'list' | 'search'
 
 /** A moderator operation that writes and has no label here fails type checking. */
 export const ACTION_LABELS: Partial<Record<string, Record<Language, string>>> = {
-	approveCredential: { en: 'Approved a credential', ko: '자격 승인' },
-	rejectCredential: { en: 'Rejected a credential', ko: '자격 반려' },
+	approveCredential: { en: 'Approved a credential', ko: '인증 승인' },
+	rejectCredential: { en: 'Rejected a credential', ko: '인증 반려' },
 	revokeVerification: { en: 'Revoked a verification', ko: '인증 취소' },
 	dismissReports: { en: 'Dismissed reports', ko: '신고 기각' },
 	removeReportedContent: { en: 'Removed reported content', ko: '신고된 콘텐츠 삭제' },

@@ -62,10 +62,6 @@ export function DeletionRequestsPage(): ReactElement {
 				account ? <MemberCell userId={userId} {...account} /> : t('deletedAccount')
 		},
 		{
-			header: t('content'),
-			renderCell: request => t(request.shouldEraseContent ? 'contentErased' : 'contentKept')
-		},
-		{
 			header: t('requestedAt'),
 			renderCell: request => <DateTime time={request.requestedAt} />
 		},

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { RESEND_DELAY_MS, type SentCode } from '@core/account/send-sign-in-code'
 import { type VerifyCodeInput, verifyCodeSchema } from '@core/account/sign-in.schema'
 import { formatCountdown } from '@core/i18n/format'
+import { createId } from '@core/id'
 import { LIMITS } from '@core/limits'
 
 import { Button, Form, FormError, FormTextField, SubmitButton } from '@admin/components/ui'
@@ -26,7 +27,8 @@ export function CodeForm({
 	const { t } = useTranslation(['account', 'common'])
 	const { auth, verifyCode } = useConsoleServices()
 	const form = useZodForm(verifyCodeSchema, {
-		defaultValues: { email, code: '' },
+		// The form keeps its first `requestId`, so a retry after a lost response is accepted.
+		defaultValues: { email, code: '', requestId: createId() },
 		mode: 'onSubmit'
 	})
 	const expirySeconds = useCountdown(sentAt + LIMITS.signInCodeLifetimeMs)
