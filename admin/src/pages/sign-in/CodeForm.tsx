@@ -76,6 +76,7 @@ export function CodeForm({
 					variant='ghost'
 					size='sm'
 					disabled={resendSeconds > 0}
+					className='disabled:font-normal disabled:opacity-100'
 					label={
 						resendSeconds > 0
 							? t('signIn.resendIn', { time: formatCountdown(resendSeconds) })
