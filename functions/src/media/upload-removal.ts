@@ -23,22 +23,24 @@ export function releaseUploads(context: ServerContext, writer: SetWriter, paths:
 	}
 }
 
-async function deleteUpload(context: ServerContext, path: string): Promise<void> {
-	try {
-		// The record goes last: it is how the scheduled cleanup finds the object.
-		await context.mediaStore.deleteObject(path)
-		await getUploadReference(context, path).delete()
-	} catch (error) {
-		console.error(
-			`Deleting the upload at path=${path} failed; the scheduled cleanup retries it`,
-			error
-		)
-	}
+export async function deleteUpload(context: ServerContext, path: string): Promise<void> {
+	// The record goes last: it is how the scheduled cleanup finds the object.
+	await context.mediaStore.deleteObject(path)
+	await getUploadReference(context, path).delete()
 }
 
 /** Deletes released uploads now. It never rejects, since the caller's operation is already committed. */
 export async function deleteUploads(context: ServerContext, paths: string[]): Promise<void> {
-	await Promise.all(paths.map(path => deleteUpload(context, path)))
+	await Promise.all(
+		paths.map(path =>
+			deleteUpload(context, path).catch(error =>
+				console.error(
+					`Deleting the upload at path=${path} failed; the scheduled cleanup retries it`,
+					error
+				)
+			)
+		)
+	)
 }
 
 /** Reads the candidates again in a transaction: one may have been attached since the query. */

@@ -2,18 +2,15 @@ import { FieldValue } from 'firebase-admin/firestore'
 
 import type { Report } from '@core/moderation/report'
 
-import { deleteUploads, releaseUploads } from '../media/upload-removal'
+import { deleteUpload } from '../media/upload-removal'
 import type { ServerContext } from '../platform/context'
 import { deleteMatches, listRecords, processInBatches, updateMatches } from '../platform/documents'
 import { getEvidencePaths } from './report-evidence'
 
 async function deleteCase(context: ServerContext, caseId: string): Promise<void> {
 	const caseReports = context.firestore.collection('reports').where('caseId', '==', caseId)
-	const evidencePaths = getEvidencePaths(await listRecords<Report>(caseReports))
-	const batch = context.firestore.batch()
-	releaseUploads(context, batch, evidencePaths)
-	await batch.commit()
-	await deleteUploads(context, evidencePaths)
+	const reports = await listRecords<Report>(caseReports)
+	await Promise.all(getEvidencePaths(reports).map(path => deleteUpload(context, path)))
 	await deleteMatches(caseReports)
 	await context.firestore.doc(`reportCases/${caseId}`).delete()
 }
