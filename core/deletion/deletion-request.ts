@@ -17,7 +17,8 @@ export interface DeletionRequest {
 	completedAt: number | null
 }
 
-export interface DeletionRequestView extends DeletionRequest {
+/** `shouldEraseContent` is left out: it would tell a moderator whose anonymous posts are about to vanish. */
+export interface DeletionRequestView extends Omit<DeletionRequest, 'shouldEraseContent'> {
 	/** Null once the account is deleted. */
 	account: { name: string; email: string } | null
 }

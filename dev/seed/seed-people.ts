@@ -128,7 +128,7 @@ export const SEED_PEOPLE: SeedPerson[] = [
 		submittedHoursAgo: 6
 	},
 	{
-		account: describeColleague('haram', '조하람'),
+		account: describeColleague('haram', 'Cho Haram'),
 		qualification: describeStudent('2024220118', '충남대학교'),
 		overrides: PENDING,
 		submittedHoursAgo: 19

@@ -23,7 +23,7 @@ export async function listDeletionRequests(
 		firestore,
 		page.items.map(({ userId }) => `users/${userId}`)
 	)
-	const items = page.items.map((request, index) => {
+	const items = page.items.map(({ shouldEraseContent, ...request }, index) => {
 		const user = users[index]
 		return { ...request, account: user ? { name: user.name, email: user.email } : null }
 	})

@@ -5,6 +5,7 @@ import type { DeletionRequest } from '@core/deletion/deletion-request'
 import { LIMITS } from '@core/limits'
 
 import { readProfileDetails, writeProfile } from '../directory/profile-store'
+import { assertNotLastModerator } from '../members/last-moderator'
 import { sendUserMail } from '../notifications/send-user-mail'
 import type { RequestContext } from '../platform/context'
 import { findRecord, getRecord } from '../platform/documents'
@@ -38,6 +39,7 @@ export async function requestDeletion(
 			findRecord<DeletionRequest>(requestReference, transaction),
 			readProfileDetails(firestore, transaction, caller.id)
 		])
+		await assertNotLastModerator(firestore, transaction, user)
 		const request = storedRequest ?? buildRequest(user, context.getTime())
 		const changes = {
 			accountStatus: 'deleting',

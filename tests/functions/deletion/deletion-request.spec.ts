@@ -62,6 +62,12 @@ describe('requestDeletion', () => {
 		expect(await account.readUser()).toMatchObject({ accountStatus: 'deleting' })
 	})
 
+	it('is refused to the last moderator', async () => {
+		await expect(createRequest(createModerator)).rejects.toMatchObject({
+			code: 'last-moderator'
+		})
+	})
+
 	it('keeps the due date when repeated', async () => {
 		const { context, account, dueAt } = await createRequest()
 		context.advanceTime(DAY_MS)

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { RESEND_DELAY_MS, type SentCode } from '@core/account/send-sign-in-code'
 import { createId } from '@core/id'
 import { LIMITS } from '@core/limits'
 
@@ -13,7 +14,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { signInWithCode } from '@/services/account/sign-in.service'
 
 import { CodeInput } from './CodeInput'
-import { RESEND_DELAY_MS, type SentCode, useRequestCodeMutation } from './useRequestCodeMutation'
+import { useRequestCodeMutation } from './useRequestCodeMutation'
 import { useSignInError } from './useSignInError'
 
 interface CodeFormProps {

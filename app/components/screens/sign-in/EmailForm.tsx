@@ -2,13 +2,14 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import type { SentCode } from '@core/account/send-sign-in-code'
 import { requestCodeSchema } from '@core/account/sign-in.schema'
 
 import { Button, FormTextField, Notice, Text } from '@/components/ui'
 import { useZodForm } from '@/hooks/useZodForm'
 
 import { LegalLinks } from '../legal/LegalLinks'
-import { type SentCode, useRequestCodeMutation } from './useRequestCodeMutation'
+import { useRequestCodeMutation } from './useRequestCodeMutation'
 import { useSignInError } from './useSignInError'
 
 const emailFormSchema = requestCodeSchema.pick({ email: true })

@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import type { SentCode } from '@core/account/send-sign-in-code'
+
 import { FormBody, Screen } from '@/components/layout'
 import { Icon, LogoMark, Text, Wordmark } from '@/components/ui'
 
 import { CodeForm } from './CodeForm'
 import { EmailForm } from './EmailForm'
-import type { SentCode } from './useRequestCodeMutation'
 
 export function SignInScreen(): ReactElement {
 	const { t } = useTranslation('account')
