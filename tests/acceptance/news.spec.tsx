@@ -1,9 +1,11 @@
 import { fireEvent } from '@testing-library/react-native'
 import { openBrowserAsync } from 'expo-web-browser'
 
+import { storeArticles } from '@functions/news/store-articles'
+
 import { createModerator, createVerifiedStudent } from '@tests/support/accounts'
 import { registerCleanup } from '@tests/support/cleanup'
-import { buildRss, createNewsChannel } from '@tests/support/news'
+import { createNewsChannel } from '@tests/support/news'
 import { renderApp } from '@tests/support/render-app'
 import { createSharedServerContext } from '@tests/support/server-context'
 
@@ -12,10 +14,15 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({}
 let app
 let channelName
 
-async function importChannel(moderator, article) {
-	const { channelId, details } = await createNewsChannel(moderator, buildRss(article))
+// The feed parser cannot load among React Native's globals, so the article is stored already parsed.
+async function createChannelWithArticle(moderator, title, url) {
+	const { context } = moderator
+	const { channelId, details } = await createNewsChannel(moderator, '')
 	registerCleanup(() => moderator.callApi('deleteNewsChannel', { channelId }))
-	await moderator.callApi('importNewsChannel', { channelId })
+	const articles = [{ key: url, title, summary: '', url, publishedAt: null }]
+	await context.firestore.runTransaction(transaction =>
+		storeArticles(context, transaction, { id: channelId, name: details.name }, articles)
+	)
 	return details.name
 }
 
@@ -27,16 +34,13 @@ async function openNews() {
 
 beforeEach(async () => {
 	const context = createSharedServerContext()
-	// Here packages resolve to their React Native builds, and that of axios cannot use Node's agents.
-	context.feedFetcher = {
-		fetchFeed: async url => ({ url, body: Buffer.from(await (await fetch(url)).arrayBuffer()) })
-	}
 	const moderator = await createModerator(context)
-	channelName = await importChannel(moderator, {
-		title: 'Night float',
-		link: 'https://news.test/night-float'
-	})
-	await importChannel(moderator, { title: 'Fee schedule' })
+	channelName = await createChannelWithArticle(
+		moderator,
+		'Night float',
+		'https://news.test/night-float'
+	)
+	await createChannelWithArticle(moderator, 'Fee schedule', 'https://news.test/fees')
 	app = await renderApp(await createVerifiedStudent(context))
 })
 

@@ -54,7 +54,13 @@ export function EventOverview({ event, status }: EventOverviewProps): ReactEleme
 					title={dayCount > 1 ? time : day}
 					subtitle={`${dayCount > 1 ? t('detail.dayCount', { dayCount }) : time} · ${t('detail.timeZone')}`}
 				/>
-				<ListRow icon={MapPin} title={event.place} />
+				{/* A `ListRow` would cut a long address short, and not let it be copied. */}
+				<View className='flex-row items-center gap-3 py-2'>
+					<IconTile icon={MapPin} tone='neutral' size='sm' />
+					<Text weight='semibold' selectable className='flex-1'>
+						{event.place}
+					</Text>
+				</View>
 				{event.url !== '' && (
 					<ListRow
 						icon={Globe}
