@@ -1,5 +1,5 @@
+import { toByteArray } from 'base64-js'
 import nacl from 'tweetnacl'
-import { decodeBase64 } from 'tweetnacl-util'
 import { z } from 'zod'
 
 /** 32 bytes in base64. */
@@ -14,6 +14,6 @@ function isLowOrderPoint(publicKey: Uint8Array): boolean {
 }
 
 export const publicKeySchema = base64KeySchema.refine(
-	publicKey => !isLowOrderPoint(decodeBase64(publicKey)),
+	publicKey => !isLowOrderPoint(toByteArray(publicKey)),
 	'Expected a key that is not a low-order point'
 )

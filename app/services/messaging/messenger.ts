@@ -2,6 +2,7 @@ import type { ActiveDeviceKey } from '../account/device-key.service'
 import type { Session } from '../session/session'
 import type { ContactKeys } from './contact-keys'
 import type { ConversationList } from './conversation-list'
+import type { ImageFileCache } from './image-file-cache'
 import type { Keyring } from './keyring'
 import type { Outbox } from './outbox'
 import type { Previews } from './previews'
@@ -28,6 +29,7 @@ export interface DeliveryScope {
 export interface Messenger extends DeliveryScope {
 	deviceKey: ActiveDeviceKey
 	outbox: Outbox
+	imageFiles: ImageFileCache
 	previews: Previews
 	readCursors: ReadCursors
 	unreadCounts: UnreadCounts

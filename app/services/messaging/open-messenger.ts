@@ -4,6 +4,7 @@ import { openContactKeys } from './contact-keys'
 import { openConversationList } from './conversation-list'
 import { deliverMessage } from './deliver-message'
 import { deliverShooter } from './deliver-shooter'
+import { openImageFileCache } from './image-file-cache'
 import { openKeyring } from './keyring'
 import type { DeliveryScope, Messenger, ShooterResult } from './messenger'
 import { openOutbox } from './outbox'
@@ -28,7 +29,8 @@ export async function openMessenger(
 	const keyring = await openKeyring(session, deviceKey, contactKeys)
 	const scope: DeliveryScope = { session, contactKeys, keyring, conversations, shooterResults }
 
-	const [outbox, unreadCounts] = await Promise.all([
+	const [imageFiles, outbox, unreadCounts] = await Promise.all([
+		openImageFileCache(session, conversations),
 		openOutbox(session, entry =>
 			entry.destination.type === 'shooter'
 				? deliverShooter(scope, entry, entry.destination.recipientIds)
@@ -38,5 +40,5 @@ export async function openMessenger(
 		pruneTimelineCaches(session, conversations.store.getState().items)
 	])
 	const previews = watchPreviews(session, conversations, keyring)
-	return { ...scope, deviceKey, outbox, previews, readCursors, unreadCounts, drafts }
+	return { ...scope, deviceKey, imageFiles, outbox, previews, readCursors, unreadCounts, drafts }
 }

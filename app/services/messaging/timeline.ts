@@ -126,6 +126,7 @@ export function openTimeline(
 		async deleteForMe(messageId) {
 			await session.callApi('deleteMessageForMe', { conversationId, messageId })
 			updateMessage(messageId, { deletedFor: [userId] })
+			await messenger.imageFiles.removeFile({ conversationId, messageId })
 		},
 		async deleteForEveryone(messageId) {
 			await session.callApi('deleteMessageForEveryone', { conversationId, messageId })
