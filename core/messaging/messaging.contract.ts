@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import type { DomainContract } from '../api/contract'
+import { createIdMapSchema } from '../api/id-map.schema'
 import { idSchema } from '../id'
 import { LIMITS } from '../limits'
 import { mediaPathSchema } from '../media/media-path'
@@ -76,7 +77,7 @@ export const messagingContract = {
 		access: 'member',
 		input: conversationLocatorSchema.extend({
 			keyEpoch: versionSchema,
-			memberKeys: z.record(idSchema, memberKeySchema)
+			memberKeys: createIdMapSchema(memberKeySchema, LIMITS.groupMemberCount)
 		}),
 		output: z.void()
 	},
@@ -100,7 +101,10 @@ export const messagingContract = {
 		output: z.custom<{ deliveredIds: string[] }>(),
 		rateLimit: { name: 'shooterBatches', idField: 'batchId' }
 	},
-	/** Tells a sender whose write was refused whether it is stored, or else the keys to encrypt it for. */
+	/**
+	 * Tells a sender whose write was refused whether it is stored, or else the keys to encrypt it
+	 * for. It fails with the reason when the message cannot be sent.
+	 */
 	checkDelivery: {
 		access: 'member',
 		input: messageLocatorSchema,

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
-import { idSchema } from '../id'
+import { createIdMapSchema } from '../api/id-map.schema'
+import { LIMITS } from '../limits'
 import { normalizeText } from '../text/text'
 import { createTextSchema } from '../text/text.schema'
 import { type Question, SURVEY_LIMITS, type ScaleQuestion } from './survey.schema'
@@ -8,9 +9,9 @@ import { type Question, SURVEY_LIMITS, type ScaleQuestion } from './survey.schem
 const textAnswerSchema = createTextSchema({ max: SURVEY_LIMITS.textAnswerLength })
 
 /** Answers by question id: an option index or scale value, option indexes, or text. A skipped question has no key. */
-export const answersSchema = z.record(
-	idSchema,
-	z.union([z.int(), z.array(z.int()).max(SURVEY_LIMITS.optionCount), textAnswerSchema])
+export const answersSchema = createIdMapSchema(
+	z.union([z.int(), z.array(z.int()).max(SURVEY_LIMITS.optionCount), textAnswerSchema]),
+	LIMITS.surveyQuestionCount
 )
 
 export type Answers = z.output<typeof answersSchema>

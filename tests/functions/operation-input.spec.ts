@@ -37,7 +37,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (operation, { input: schema }) =
 		)
 	})
 
-	it('limits the size of every string and list', () => {
+	it('limits the size of every string, list and map', () => {
 		const unlimitedPaths = [...generateOversizedInputs(describeInput(schema))]
 			.filter(
 				({ path, input }) =>

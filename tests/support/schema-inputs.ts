@@ -34,6 +34,10 @@ function createShapedValue(schema: JsonSchema): fc.Arbitrary<unknown> {
 	if (variants) return fc.oneof(...variants.map(createShapedValue))
 	if (schema.enum || 'const' in schema) return fc.constantFrom(...(schema.enum ?? [schema.const]))
 	if (schema.items) return fc.array(createCorruptedInput(schema.items), { maxLength: 3 })
+	if (schema.propertyNames) {
+		const value = createCorruptedInput(schema.additionalProperties)
+		return fc.dictionary(createShapedValue(schema.propertyNames), value, { maxKeys: 3 })
+	}
 	if (schema.properties) {
 		const fields = Object.entries(schema.properties).map(([name, field]) => [
 			name,
@@ -58,7 +62,7 @@ export function createCorruptedInput(schema: JsonSchema) {
 	)
 }
 
-/** Yields, for each string and list in the schema, an input that is oversized at that path. */
+/** Yields, for each string, list and map in the schema, an input that is oversized at that path. */
 export function* generateOversizedInputs(
 	schema: JsonSchema
 ): Generator<{ path: (string | number)[]; input: unknown }> {
@@ -71,6 +75,14 @@ export function* generateOversizedInputs(
 			yield { path: [], input: Array(OVERSIZED_ITEM_COUNT).fill(schema.items.enum?.[0]) }
 		for (const { path, input } of generateOversizedInputs(schema.items))
 			yield { path: [0, ...path], input: [input] }
+	}
+
+	if (schema.propertyNames) {
+		const entries = Array.from({ length: OVERSIZED_ITEM_COUNT }, (_, index) => [index, null])
+		yield { path: [], input: Object.fromEntries(entries) }
+		yield { path: [OVERSIZED_TEXT], input: { [OVERSIZED_TEXT]: null } }
+		for (const { path, input } of generateOversizedInputs(schema.additionalProperties))
+			yield { path: ['key', ...path], input: { key: input } }
 	}
 
 	const fields = Object.entries(schema.properties ?? {})
