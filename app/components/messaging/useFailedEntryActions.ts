@@ -27,7 +27,7 @@ export function useFailedEntryActions(
 			destination.type === 'shooter'
 				? destination.recipientIds
 				: conversations.findConversation(destination.conversationId)?.memberIds
-		if (await confirmKeyChanges(recipientIds ?? [])) await outbox.enqueueMessage(failedEntry)
+		if (await confirmKeyChanges(recipientIds ?? [])) await outbox.retryEntry(failedEntry)
 	}
 
 	async function deleteEntry(failedEntry: OutboxEntry): Promise<void> {

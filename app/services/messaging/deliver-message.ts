@@ -61,8 +61,10 @@ async function deliverToConversation(
 			!shallow(current.keyVersions, conversation.keyVersions)
 		if (hasNewKey) return deliverToConversation(scope, current, entry)
 
-		const isRecipientRefusal = error.code === 'permission-denied' && current.type !== 'group'
-		throw isRecipientRefusal ? new ApiError('recipient-unavailable', error.message) : error
+		// The server found no reason, and rules also refuse when one of their own lookups fails.
+		throw error.code === 'permission-denied'
+			? new ApiError('unavailable', error.message)
+			: error
 	}
 }
 

@@ -1,6 +1,7 @@
 import { type StoreApi, createStore } from 'zustand/vanilla'
 
 import { toApiError } from '@core/api/api-error'
+import { createSerialQueue } from '@core/async/serial-queue'
 
 import { assertNetworkConnected } from '../connection/connection.service'
 import { retryWithBackoff } from '../connection/retry-with-backoff'
@@ -28,8 +29,10 @@ export interface Outbox {
 	store: StoreApi<OutboxState>
 	/** The uploaded fraction of each image, by entry id. */
 	uploadProgress: StoreApi<Partial<Record<string, number>>>
-	/** Resolves once the message is on disk. Passing a failed entry moves it to the end of the queue. */
-	enqueueMessage(message: OutgoingMessage): Promise<void>
+	/** Resolves once the message is on disk. Messages keep the order of the calls, however long each takes to prepare. */
+	enqueueMessage(prepareMessage: () => Promise<OutgoingMessage>): Promise<void>
+	/** Moves a failed entry to the end of the queue. */
+	retryEntry(entry: OutboxEntry): Promise<void>
 	discardEntry(entry: OutboxEntry): Promise<void>
 }
 
@@ -42,7 +45,8 @@ export async function openOutbox(
 	const storedEntries = await readOutboxEntries(storage)
 	const store = createStore<OutboxState>(() => ({ entries: storedEntries, deliveredEntries: [] }))
 	const uploadProgress: Outbox['uploadProgress'] = createStore(() => ({}))
-	const startedEntries = new WeakSet<OutboxEntry>()
+	const deliveryControllers = new Map<OutboxEntry, AbortController>()
+	const enqueueOperation = createSerialQueue()
 	let lastSequenceNumber = storedEntries.at(-1)?.sequenceNumber ?? 0
 	let deliveredEntriesTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -77,26 +81,43 @@ export async function openOutbox(
 		return writeOutboxEntry(storage, failedEntry)
 	}
 
-	async function attemptDelivery(entry: OutboxEntry): Promise<void> {
+	async function attemptDelivery(entry: OutboxEntry, deliverySignal: AbortSignal): Promise<void> {
 		assertNetworkConnected(connection)
 		if (entry.upload) {
 			await uploadStagedFile(session, entry.upload, {
-				signal,
+				signal: deliverySignal,
 				onProgress: fraction => uploadProgress.setState({ [entry.id]: fraction })
 			})
 		}
-		await deliverEntry(entry)
+		if (!deliverySignal.aborted) await deliverEntry(entry)
 	}
 
 	function runEntry(entry: OutboxEntry): void {
-		startedEntries.add(entry)
-		retryWithBackoff(() => attemptDelivery(entry), session)
+		const controller = new AbortController()
+		const deliverySignal = controller.signal
+		deliveryControllers.set(entry, controller)
+		retryWithBackoff(() => attemptDelivery(entry, deliverySignal), {
+			connection,
+			signal: deliverySignal
+		})
 			.then(
-				() => (signal.aborted ? undefined : completeEntry(entry)),
-				error => (signal.aborted ? undefined : failEntry(entry, error))
+				() => (deliverySignal.aborted ? undefined : completeEntry(entry)),
+				error => (deliverySignal.aborted ? undefined : failEntry(entry, error))
 			)
 			// The entry is then still queued on disk, and the next start settles it.
 			.catch(error => console.warn(`Saving the outcome of entryId=${entry.id} failed`, error))
+			.finally(() => deliveryControllers.delete(entry))
+	}
+
+	async function appendEntry(message: OutgoingMessage): Promise<void> {
+		const entry = {
+			...message,
+			sequenceNumber: ++lastSequenceNumber,
+			createdAt: Date.now(),
+			failure: null
+		}
+		await writeOutboxEntry(storage, entry)
+		store.setState({ entries: [...listOtherEntries(entry.id), entry] })
 	}
 
 	/** An entry starts when no earlier one is queued for any of its conversations. */
@@ -104,12 +125,15 @@ export async function openOutbox(
 		const busyConversationIds = new Set<string>()
 		for (const entry of store.getState().entries.filter(({ failure }) => failure === null)) {
 			const isReady = entry.conversationIds.every(id => !busyConversationIds.has(id))
-			if (isReady && !startedEntries.has(entry) && !signal.aborted) runEntry(entry)
+			if (isReady && !deliveryControllers.has(entry) && !signal.aborted) runEntry(entry)
 			entry.conversationIds.forEach(id => busyConversationIds.add(id))
 		}
 	}
 
-	signal.addEventListener('abort', () => clearTimeout(deliveredEntriesTimer))
+	signal.addEventListener('abort', () => {
+		clearTimeout(deliveredEntriesTimer)
+		deliveryControllers.forEach(controller => controller.abort())
+	})
 	store.subscribe(startReadyEntries)
 	startReadyEntries()
 
@@ -117,18 +141,12 @@ export async function openOutbox(
 		store,
 		uploadProgress,
 		discardEntry(entry) {
+			deliveryControllers.get(entry)?.abort()
 			store.setState({ entries: listOtherEntries(entry.id) })
 			return eraseEntry(entry)
 		},
-		async enqueueMessage(message) {
-			const entry = {
-				...message,
-				sequenceNumber: ++lastSequenceNumber,
-				createdAt: Date.now(),
-				failure: null
-			}
-			await writeOutboxEntry(storage, entry)
-			store.setState({ entries: [...listOtherEntries(entry.id), entry] })
-		}
+		enqueueMessage: prepareMessage =>
+			enqueueOperation(async () => appendEntry(await prepareMessage())),
+		retryEntry: entry => enqueueOperation(() => appendEntry(entry))
 	}
 }

@@ -53,12 +53,12 @@ async function enqueueDraft(
 			: [destination.conversationId]
 
 	const id = createId()
-	await messenger.outbox.enqueueMessage({
+	await messenger.outbox.enqueueMessage(async () => ({
 		id,
 		destination,
 		conversationIds,
 		...(await prepareContent(messenger, draft))
-	})
+	}))
 	return id
 }
 

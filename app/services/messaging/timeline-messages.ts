@@ -10,6 +10,7 @@ import { type Message, toMessage } from '@core/messaging/message'
 import { getMessagePosition } from '@core/messaging/sort-position'
 
 import type { Session } from '../session/session'
+import { logCacheFailure } from '../storage/cache-failure'
 import { type LivePages, watchLivePages } from './live-pages'
 import { createDeferredSave, limitJsonLength } from './stored-state'
 
@@ -26,10 +27,10 @@ function attachDiskCache(
 	const storageKey = KEY_PREFIX + conversation.id
 	const historyStart = getHistoryStart(conversation, userId)
 
-	void storage.readValue<Message[]>(storageKey).then(messages => {
+	storage.readValue<Message[]>(storageKey).then(messages => {
 		if (messages && !store.getState().isSynced)
 			store.setState({ items: messages.filter(({ sentAt }) => sentAt >= historyStart) })
-	})
+	}, logCacheFailure)
 
 	const { scheduleSave } = createDeferredSave(() => {
 		const newestPage = store.getState().items.slice(0, LIMITS.messagePageSize)

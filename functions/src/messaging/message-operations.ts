@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore'
 
 import { ApiError } from '@core/api/api-error'
 import type { ApiOutput } from '@core/api/operations'
+import { findPeerId } from '@core/messaging/conversation'
 import {
 	type MessageLocator,
 	canDeleteForEveryone,
@@ -14,6 +15,7 @@ import type { RequestContext } from '../platform/context'
 import { findRecords } from '../platform/documents'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import { findCallerMessage, getCallerConversation } from './conversation-access'
+import { assertReachablePeer } from './reachable-members'
 import { removeMessages } from './remove-messages'
 
 export function deleteMessageForMe(
@@ -69,5 +71,9 @@ export async function checkDelivery(
 	if (message?.senderId === context.caller.id) return { isStored: true }
 
 	const conversation = await getCallerConversation(context, locator.conversationId)
-	return tombstone ? { isStored: true } : { isStored: false, conversation }
+	if (tombstone) return { isStored: true }
+
+	const peerId = findPeerId(conversation, context.caller.id)
+	if (peerId !== null) await assertReachablePeer(context, peerId)
+	return { isStored: false, conversation }
 }

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore'
 
+import { ApiError } from '@core/api/api-error'
 import { toRecord } from '@core/api/page'
 import { getUserBlockPath } from '@core/directory/user-block'
 
@@ -49,4 +50,17 @@ export async function listReachableMembers(
 		transaction,
 		await excludeBlockers(context, otherIds, context.caller.id)
 	)
+}
+
+/** Applies the check that rules apply to the recipient of a one-to-one message. */
+export async function assertReachablePeer(
+	{ caller, firestore }: RequestContext,
+	peerId: string
+): Promise<void> {
+	const [profile, block] = await findRecords(firestore, [
+		`profiles/${peerId}`,
+		getUserBlockPath(peerId, caller.id)
+	])
+	if (!profile || block)
+		throw new ApiError('recipient-unavailable', `The caller cannot reach peerId=${peerId}`)
 }

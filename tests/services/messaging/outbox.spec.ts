@@ -107,7 +107,7 @@ describe('outbox', () => {
 		expect(failedEntry.failure.code).toBe('recipient-unavailable')
 		await context.firestore.doc(getUserBlockPath(recipient.id, sender.id)).delete()
 
-		await sender.messenger.outbox.enqueueMessage(failedEntry)
+		await sender.messenger.outbox.retryEntry(failedEntry)
 
 		await (await recipient.viewConversation(conversationId)).waitForTexts(['refused'])
 	})

@@ -1,0 +1,63 @@
+import { sendMessage } from '@/services/messaging/send.service'
+import { getUploadReference } from '@functions/media/upload-record'
+
+import { listStoredMessages, startPair } from '@tests/support/messaging'
+import { createPickedImage } from '@tests/support/uploads'
+import { waitUntil } from '@tests/support/wait-until'
+
+let context, sender, recipient, conversationId
+
+beforeEach(async () => {
+	;({ context, sender, recipient, conversationId } = await startPair())
+})
+
+function queuePhoto() {
+	return sendMessage(sender.messenger, conversationId, { text: '', image: createPickedImage() })
+}
+
+async function listDeliveredIds() {
+	await waitUntil(() => sender.listUnsent().every(({ failure }) => failure))
+	return (await listStoredMessages(context, conversationId)).map(({ id }) => id)
+}
+
+it('retries a message that rules refused for a transient reason', async () => {
+	const { fileStore } = sender.device.dependencies
+	jest.spyOn(fileStore, 'uploadFile').mockImplementationOnce(async () => {
+		await getUploadReference(context, sender.listUnsent()[0].upload.path).delete()
+		return { status: 200 }
+	})
+
+	const messageId = await queuePhoto()
+
+	expect(await listDeliveredIds()).toEqual([messageId])
+})
+
+it('keeps a text behind a photo that is still being encrypted', async () => {
+	const messageIds = await Promise.all([queuePhoto(), sender.queueText(conversationId, 'Day 3')])
+
+	expect(await listDeliveredIds()).toEqual(messageIds)
+})
+
+it('does not send a queued message that was discarded', async () => {
+	sender.device.network.setAirplaneMode(true)
+	await sender.queueText(conversationId, 'discarded')
+	await sender.messenger.outbox.discardEntry(sender.listUnsent()[0])
+	const keptId = await sender.queueText(conversationId, 'kept')
+
+	sender.device.network.setAirplaneMode(false)
+
+	expect(await listDeliveredIds()).toEqual([keptId])
+})
+
+it('derives the key of a contact whose public key was not visible at the first read', async () => {
+	const { keyring } = sender.messenger
+	const keySnapshot = await context.firestore.doc(`profiles/${recipient.id}/publicKeys/1`).get()
+	await keySnapshot.ref.delete()
+	await Promise.allSettled([keyring.getSharedKey(recipient.id, 1)])
+
+	await keySnapshot.ref.set(keySnapshot.data())
+
+	await waitUntil(async () =>
+		expect(await keyring.getSharedKey(recipient.id, 1)).toMatchObject({ status: 'available' })
+	)
+})
