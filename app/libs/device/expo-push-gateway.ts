@@ -8,15 +8,14 @@ import type { PushGateway, PushListener } from './push-gateway'
 
 export const NOTIFICATION_CHANNEL_ID = 'default'
 
-/** Resolves to whether notifications are allowed. The system asks only while it is undecided. */
+/** Resolves to whether notifications are allowed. The system prompts only if it still may. */
 export async function requestNotificationPermission(): Promise<boolean> {
 	// Android 13 shows the permission prompt only once a channel exists.
 	await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL_ID, {
 		name: 'Wardroom',
 		importance: Notifications.AndroidImportance.HIGH
 	})
-	const permission = await Notifications.getPermissionsAsync()
-	if (permission.status !== Notifications.PermissionStatus.UNDETERMINED) return permission.granted
+	// The status cannot gate the request: Android 13 reports `denied` before the first prompt.
 	return (await Notifications.requestPermissionsAsync()).granted
 }
 
@@ -36,6 +35,9 @@ function observeOpenedNotifications(listener: PushListener): () => void {
 
 /** With no push vendor, pushes arrive over Firestore while the app runs, and the token is the user's id. */
 export function createExpoPushGateway(firebase: FirebaseClients): PushGateway {
+	// Android allows a second prompt, and closing the first one makes the app register again.
+	let permissionRequest: Promise<boolean> | undefined
+
 	return {
 		async register() {
 			Notifications.setNotificationHandler({
@@ -47,11 +49,10 @@ export function createExpoPushGateway(firebase: FirebaseClients): PushGateway {
 						shouldSetBadge: false
 					})
 			})
-			const [isGranted] = await Promise.all([
-				requestNotificationPermission(),
-				firebase.auth.authStateReady()
-			])
-			return isGranted ? (firebase.auth.currentUser?.uid ?? null) : null
+			permissionRequest ??= requestNotificationPermission()
+			await Promise.all([permissionRequest, firebase.auth.authStateReady()])
+			const { granted } = await Notifications.getPermissionsAsync()
+			return granted ? (firebase.auth.currentUser?.uid ?? null) : null
 		},
 		onReceive: listener => observePushes(firebase, listener),
 		async presentNotification(payload, title) {

@@ -3,7 +3,7 @@ import type { PushPayload } from '@core/notifications/notification'
 export type PushListener = (payload: PushPayload) => void
 
 export interface PushGateway {
-	/** Requests the permission if it is undecided. Resolves to null when it is denied. */
+	/** Requests the permission on the first call. Resolves to null when it is denied. */
 	register(): Promise<string | null>
 	/** Reports each push to the signed-in account until the returned function is called. */
 	onReceive(listener: PushListener): () => void
