@@ -15,10 +15,10 @@ export const expoCipher: Cipher = {
 		return sealed.combined()
 	},
 	async decryptBytes(sealed, key) {
-		return aesDecryptAsync(
-			AESSealedData.fromCombined(sealed),
-			await AESEncryptionKey.import(key)
-		)
+		const sealedData = AESSealedData.fromCombined(sealed)
+		const plaintext = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key))
+		// Before Android 10 the module's result ends in `tagSize` zero bytes.
+		return plaintext.subarray(0, sealed.length - sealedData.ivSize - sealedData.tagSize)
 	},
 	async computeDigest(bytes) {
 		return new Uint8Array(
