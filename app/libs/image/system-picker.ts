@@ -4,12 +4,17 @@ import {
 	requestCameraPermissionsAsync,
 	requestMediaLibraryPermissionsAsync
 } from 'expo-image-picker'
+import { Platform } from 'react-native'
 
 import { ApiError } from '@core/api/api-error'
+import { waitForDelay } from '@core/async/timers'
 
 import type { FileStore } from '../device/file-store'
 import { encodeWorkingCopy } from './jpeg-encoder'
 import type { PickedImage } from './picked-image'
+
+// On iOS the picker resolves while it is still sliding away, when presenting a modal can fail.
+const PICKER_DISMISS_DURATION_MS = Platform.OS === 'ios' ? 600 : 0
 
 export type ImageOrigin = 'camera' | 'library'
 
@@ -24,6 +29,7 @@ export async function launchSystemPicker(origin: ImageOrigin): Promise<string | 
 	const launchPicker = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync
 	try {
 		const { assets } = await launchPicker({ mediaTypes: ['images'], quality: 1, exif: false })
+		await waitForDelay(PICKER_DISMISS_DURATION_MS)
 		return assets?.[0]?.uri ?? null
 	} catch (error) {
 		throw new ApiError(
