@@ -8,5 +8,13 @@ setGlobalOptions({ secrets: SECRET_NAMES, memory: '512MiB' })
 
 let context: ServerContext | undefined
 
-// The Firebase CLI loads this module without secrets, so the context is built on first use.
-module.exports = createFunctions(() => (context ??= createProductionContext(process.env)))
+function getContext(): ServerContext {
+	context ??= createProductionContext(process.env)
+	return context
+}
+
+// Cloud Run sets `K_SERVICE`, so invalid configuration stops a new instance and fails its deployment.
+// The Firebase CLI also loads this module, without secrets, to list the functions.
+if (process.env.K_SERVICE) getContext()
+
+module.exports = createFunctions(getContext)
