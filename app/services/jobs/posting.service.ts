@@ -69,6 +69,12 @@ function queryUnexpiredPostings(session: Session, filters: PostingFilters): Quer
 	)
 }
 
+function fetchOwnApplications(session: Session, postingIds: string[]): Promise<Application[]> {
+	return fetchRecords(
+		queryApplications(session, 'applicant', where('postingId', 'in', postingIds))
+	)
+}
+
 async function fetchMemberActivity(
 	session: Session,
 	postingIds: string[]
@@ -77,9 +83,7 @@ async function fetchMemberActivity(
 		fetchRecords<{ id: string }>(
 			query(getSavedPostings(session), where(documentId(), 'in', postingIds))
 		),
-		fetchRecords<Application>(
-			queryApplications(session, 'applicant', where('postingId', 'in', postingIds))
-		)
+		fetchOwnApplications(session, postingIds)
 	])
 	return { savedPostings, applications }
 }
@@ -126,12 +130,13 @@ export async function fetchSavedPostingPage(
 	const savedIds = savedPage.items.map(({ id }) => id)
 	if (savedIds.length === 0) return { ...savedPage, items: [] }
 
-	const [postings, activity] = await Promise.all([
+	const [postings, applications] = await Promise.all([
 		fetchRecords<PublishedPosting>(
 			query(queryOpenPostings(session, filters), where('id', 'in', savedIds))
 		),
-		fetchMemberActivity(session, savedIds)
+		fetchOwnApplications(session, savedIds)
 	])
+	const activity = { savedPostings: savedPage.items, applications }
 	postings.sort((first, second) => savedIds.indexOf(first.id) - savedIds.indexOf(second.id))
 	return { ...savedPage, items: postings.map(posting => toListing(posting, activity)) }
 }
