@@ -1,11 +1,14 @@
 import type { ExpoConfig } from 'expo/config'
-import { withGradleProperties } from 'expo/config-plugins'
+import { withGradleProperties, withMainActivity } from 'expo/config-plugins'
 
 const APPLICATION_ID = 'kr.wardroom.app'
 const PRIMARY_COLOR = '#7C42F0'
 const LIGHT_BACKGROUND_COLOR = '#F6F5FA'
 const DARK_BACKGROUND_COLOR = '#161320'
 const ASYNC_STORAGE_SIZE_MB = 200
+const SUPER_ON_CREATE_CALL = 'super.onCreate(null)'
+const DISABLE_RECENTS_PREVIEW_STATEMENT =
+	'if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)'
 
 const PERMISSION_TEXTS = {
 	en: {
@@ -42,6 +45,25 @@ function withAsyncStorageSize(expoConfig: ExpoConfig): ExpoConfig {
 			value: String(ASYNC_STORAGE_SIZE_MB)
 		})
 		return gradleConfig
+	})
+}
+
+/**
+ * Android captures the app switcher's preview before React Native can draw the privacy cover.
+ * From Android 13 the preview can be turned off while screenshots stay possible.
+ */
+function withoutRecentsPreview(expoConfig: ExpoConfig): ExpoConfig {
+	return withMainActivity(expoConfig, activityConfig => {
+		const activity = activityConfig.modResults
+		if (!activity.contents.includes(SUPER_ON_CREATE_CALL))
+			throw new Error(`MainActivity does not contain "${SUPER_ON_CREATE_CALL}"`)
+		if (!activity.contents.includes(DISABLE_RECENTS_PREVIEW_STATEMENT)) {
+			activity.contents = activity.contents.replace(
+				SUPER_ON_CREATE_CALL,
+				`${SUPER_ON_CREATE_CALL}\n    ${DISABLE_RECENTS_PREVIEW_STATEMENT}`
+			)
+		}
+		return activityConfig
 	})
 }
 
@@ -108,4 +130,4 @@ const config: ExpoConfig = {
 	]
 }
 
-export default withAsyncStorageSize(config)
+export default withoutRecentsPreview(withAsyncStorageSize(config))
