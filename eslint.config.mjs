@@ -14,7 +14,7 @@ const VIEW_PATHS = ['app/App.tsx', 'app/components', 'app/hooks', 'app/navigatio
 const IMPORT_ZONES = [
 	{ target: PRODUCTION_PATHS, from: ['dev', 'tests', 'benchmarks'] },
 	{ target: 'core', from: ['app', 'functions', 'admin'] },
-	{ target: 'functions', from: ['app', 'admin'] },
+	{ target: 'functions', from: ['app', 'admin', 'core/hooks'] },
 	{ target: 'admin', from: ['app', 'functions'] },
 	{ target: 'app', from: ['functions', 'admin'] },
 	{ target: 'app/libs', from: [...VIEW_PATHS, 'app/services'] },
@@ -81,6 +81,8 @@ export default defineConfig(
 	},
 	{
 		files: ['app/services/**', 'core/**', 'functions/**'],
+		// React hooks that the app and the console share.
+		ignores: ['core/hooks/**'],
 		rules: {
 			'@typescript-eslint/no-restricted-imports': [
 				'error',

@@ -1,8 +1,8 @@
 import { createContext } from 'react'
 
-import type { AppServices } from '@/services/app-services'
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
 
-import { useRequiredContext } from './useRequiredContext'
+import type { AppServices } from '@/services/app-services'
 
 export const AppServicesContext = createContext<AppServices | null>(null)
 

@@ -1,8 +1,7 @@
 import { createContext } from 'react'
 
 import type { User } from '@core/account/user'
-
-import { useRequiredContext } from './useRequiredContext'
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
 
 export const CurrentUserContext = createContext<User | null>(null)
 

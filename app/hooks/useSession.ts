@@ -1,8 +1,8 @@
 import { createContext } from 'react'
 
-import type { Session } from '@/services/session/session'
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
 
-import { useRequiredContext } from './useRequiredContext'
+import type { Session } from '@/services/session/session'
 
 export const SessionContext = createContext<Session | null>(null)
 

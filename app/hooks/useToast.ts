@@ -1,8 +1,8 @@
 import { useMemo } from 'react'
 
-import { type ToastContent, useOverlayStore } from '@/store/overlay.store'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
-import { useErrorMessage } from './useErrorMessage'
+import { type ToastContent, useOverlayStore } from '@/store/overlay.store'
 
 type ToastOptions = Pick<ToastContent, 'detail' | 'onPress'>
 

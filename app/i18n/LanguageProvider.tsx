@@ -2,7 +2,8 @@ import { useLocales } from 'expo-localization'
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 
-import { LanguageContext } from '@/hooks/useLanguage'
+import { LanguageContext } from '@core/hooks/useLanguage'
+
 import { useAppearanceStore } from '@/store/appearance.store'
 
 import { createI18n } from './create-i18n'

@@ -3,9 +3,9 @@ import { type StoreApi, createStore, useStore } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 
 import type { ColorScheme } from '@core/design/colors'
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
 import type { Language } from '@core/i18n/define-strings'
 
-import { useRequiredContext } from '@/hooks/useRequiredContext'
 import type { KeyValueStore } from '@/libs/device/key-value-store'
 
 export type ThemePreference = ColorScheme | 'system'

@@ -1,7 +1,7 @@
 import { type ReactElement, createContext } from 'react'
 import { type StoreApi, createStore, useStore } from 'zustand'
 
-import { useRequiredContext } from '@/hooks/useRequiredContext'
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
 
 export interface ConfirmOptions {
 	title: string

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { PostSummary } from '@core/community/post'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { Badge, Text, cn } from '@/components/ui'
 import { useCommunityNames } from '@/hooks/community/useCommunityNames'
-import { useFormat } from '@/hooks/useFormat'
 
 interface BylineProps {
 	content: Pick<PostSummary, 'author' | 'isOwn' | 'isEdited' | 'createdAt'> & {

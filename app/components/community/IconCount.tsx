@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { Icon, type IconComponent, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 
 interface IconCountProps {
 	icon: IconComponent

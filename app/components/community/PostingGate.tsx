@@ -2,14 +2,14 @@ import Ban from 'lucide-react-native/icons/ban'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
+import { useFormat } from '@core/hooks/useFormat'
 import { SEOUL_TIME_ZONE } from '@core/time/seoul-date'
 
 import { ComposerLock } from '@/components/ui'
 import { useClubMembership } from '@/hooks/community/useClubMembership'
 import { useCommunityNames } from '@/hooks/community/useCommunityNames'
 import type { PostingAccess } from '@/hooks/community/usePostingAccess'
-import { useErrorMessage } from '@/hooks/useErrorMessage'
-import { useFormat } from '@/hooks/useFormat'
 
 /** Renders the composer in `children` for a member who may post, and the reason for anyone else. */
 export function PostingGate({

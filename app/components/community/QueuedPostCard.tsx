@@ -4,11 +4,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useDynamicTranslation } from '@core/hooks/useDynamicTranslation'
+
 import { Badge, Button, Card, Spinner, Text } from '@/components/ui'
 import { usePostQueue } from '@/hooks/community/usePostQueue'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useConfirm } from '@/hooks/useConfirm'
-import { useDynamicTranslation } from '@/hooks/useDynamicTranslation'
 import type { QueuedPost } from '@/services/community/post-queue'
 
 const STATUS_BADGES = {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Profile } from '@core/directory/profile'
+import { useLanguage } from '@core/hooks/useLanguage'
 import { getSchoolName } from '@core/reference/medical-schools'
 
 import { RowGroup } from '@/components/ui'
-import { useLanguage } from '@/hooks/useLanguage'
 
 import { FactRow } from './FactRow'
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import { type ApplicantCounts, sumApplicantCounts } from '@core/jobs/application'
 import type { RecruiterPosting } from '@core/jobs/posting'
 
 import { Card, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 
 import { PostingHeading } from './PostingHeading'
 import { PostingStatusBadge } from './PostingStatusBadge'

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { StatusHistoryEntry } from '@core/jobs/application'
 
 import { Card, SectionHeader, Text, cn } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 
 /** A timeline with the newest change first. */
 export function StatusHistory({ history }: { history: StatusHistoryEntry[] }): ReactElement {

@@ -4,10 +4,10 @@ import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { isConnectionError } from '@core/api/api-error'
+import type { PagedQuery } from '@core/hooks/usePagedQuery'
 
 import { CardsSkeleton, ErrorState, OfflineBanner, RowsSkeleton, Spinner } from '@/components/ui'
 import { useIsOffline } from '@/hooks/useIsOffline'
-import type { PagedQuery } from '@/hooks/usePagedQuery'
 
 import { RetryNotice } from './RetryNotice'
 import { useRefreshControl } from './useRefreshControl'

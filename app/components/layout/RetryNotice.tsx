@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { isConnectionError } from '@core/api/api-error'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
 import { Notice } from '@/components/ui'
-import { useErrorMessage } from '@/hooks/useErrorMessage'
 import type { PressHandler } from '@/hooks/usePendingPress'
 
 interface RetryNoticeProps {

@@ -3,12 +3,12 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
 
 import { ApiError } from '@core/api/api-error'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
 import type { SheetAction } from '@/components/ui'
 import { useConfirmKeyChanges } from '@/hooks/messaging/useConfirmKeyChanges'
 import { useMessenger } from '@/hooks/messaging/useMessenger'
 import { useConfirm } from '@/hooks/useConfirm'
-import { useErrorMessage } from '@/hooks/useErrorMessage'
 import type { OutboxEntry } from '@/services/messaging/outbox-entry'
 
 /** Returns why `entry` was refused and what the user can do about it, or null unless it was refused. */

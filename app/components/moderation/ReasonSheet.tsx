@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 import { reasonSchema } from '@core/text/text.schema'
 
 import { Button, ChoiceCard, FormTextField, Sheet } from '@/components/ui'
-import { useZodForm } from '@/hooks/useZodForm'
 
 const reasonFormSchema = z.object({ reason: reasonSchema })
 

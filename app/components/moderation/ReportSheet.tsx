@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 import { reportDetailsSchema } from '@core/moderation/moderation.contract'
 import { REPORT_REASONS, type ReportTarget } from '@core/moderation/report'
@@ -11,7 +12,6 @@ import { REPORT_REASONS, type ReportTarget } from '@core/moderation/report'
 import { Button, FormTextField, ListRow, Notice, Sheet } from '@/components/ui'
 import { useSession } from '@/hooks/useSession'
 import { useToast } from '@/hooks/useToast'
-import { useZodForm } from '@/hooks/useZodForm'
 
 export interface ReportSubject {
 	target: ReportTarget

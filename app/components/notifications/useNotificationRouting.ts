@@ -2,9 +2,9 @@ import { NavigationContainerRefContext, StackActions } from '@react-navigation/n
 import { useMemo } from 'react'
 import { shallow } from 'zustand/shallow'
 
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
 import type { PushPayload } from '@core/notifications/notification'
 
-import { useRequiredContext } from '@/hooks/useRequiredContext'
 import type { RouteTarget } from '@/navigation/app-routes'
 
 import { NOTIFICATION_PRESENTATIONS } from './notification-presentation'

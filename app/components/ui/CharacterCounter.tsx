@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { useFormat } from '@/hooks/useFormat'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { Text } from './Text'
 

@@ -1,7 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import { type ReactElement, useState } from 'react'
 
-import { useFormat } from '@/hooks/useFormat'
+import { useFormat } from '@core/hooks/useFormat'
+
 import { useToday } from '@/hooks/useToday'
 
 import { MonthGrid } from './MonthGrid'

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { isConnectionError } from '@core/api/api-error'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
-import { useErrorMessage } from '@/hooks/useErrorMessage'
 import type { PressHandler } from '@/hooks/usePendingPress'
 
 import { EmptyState } from './EmptyState'

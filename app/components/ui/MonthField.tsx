@@ -7,7 +7,8 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useFormat } from '@/hooks/useFormat'
+import { useFormat } from '@core/hooks/useFormat'
+
 import { useToday } from '@/hooks/useToday'
 
 import { Button } from './Button'

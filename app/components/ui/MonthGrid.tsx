@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Calendar } from 'react-native-calendars'
 
-import { useFormat } from '@/hooks/useFormat'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { IconButton } from './IconButton'
 import { type DayOptions, DayOptionsContext, MonthGridDay } from './MonthGridDay'

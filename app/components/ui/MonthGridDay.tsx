@@ -5,8 +5,7 @@ import type { DateData } from 'react-native-calendars'
 
 import { cn } from '@core/design/cn'
 import { TONE_FILL_CLASSES, type Tone } from '@core/design/tones'
-
-import { useFormat } from '@/hooks/useFormat'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { Text } from './Text'
 import { Touchable } from './Touchable'

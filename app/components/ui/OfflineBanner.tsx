@@ -3,9 +3,8 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import { toCalendarDate } from '@core/i18n/format'
-
-import { useFormat } from '@/hooks/useFormat'
 
 import { Icon } from './Icon'
 import { Text } from './Text'

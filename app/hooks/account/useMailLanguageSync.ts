@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
+import { useLanguage } from '@core/hooks/useLanguage'
 import type { Language } from '@core/i18n/define-strings'
 
 import { useIsOffline } from '../useIsOffline'
-import { useLanguage } from '../useLanguage'
 import { useSession } from '../useSession'
 
 /** Keeps the language of the server's e-mail equal to the app's. */

@@ -3,6 +3,7 @@ import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-q
 
 import type { EventCounts } from '@core/calendar/calendar-month'
 import type { CalendarEvent } from '@core/calendar/event'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 
 import {
 	type DayFilter,
@@ -13,7 +14,6 @@ import {
 
 import { useAppNavigation } from '../useAppNavigation'
 import { useIsAppActive } from '../useIsAppActive'
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 
 /** A tab stays mounted. Enabling its queries again is what refreshes them when the user returns. */

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { SEOUL_SHORT_FORMAT } from '@core/calendar/event-time'
+import { useFormat } from '@core/hooks/useFormat'
 
 import {
 	type DescribeEvent,
@@ -9,7 +10,6 @@ import {
 	syncReminders
 } from '@/services/calendar/reminder.service'
 
-import { useFormat } from '../useFormat'
 import { useIsAppActive } from '../useIsAppActive'
 import { useSession } from '../useSession'
 

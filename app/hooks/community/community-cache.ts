@@ -2,8 +2,7 @@ import type { QueryClient } from '@tanstack/react-query'
 
 import type { CommunityHome } from '@core/community/community-home'
 import type { PostDetail, PostSummary } from '@core/community/post'
-
-import { updatePagedItems } from '../usePagedQuery'
+import { updatePagedItems } from '@core/hooks/usePagedQuery'
 
 /** The prefixes of the community's query keys. */
 export const COMMUNITY_KEYS = {

@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
 import type { AnonymousBlock } from '@core/community/post'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 
 import { useConfirm } from '../useConfirm'
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { useToast } from '../useToast'
 import { COMMUNITY_KEYS } from './community-cache'

@@ -1,8 +1,8 @@
 import { type UseQueryResult, skipToken, useQuery } from '@tanstack/react-query'
 
 import type { Club, ClubMember } from '@core/community/club'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { COMMUNITY_KEYS } from './community-cache'
 

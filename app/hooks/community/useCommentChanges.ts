@@ -2,8 +2,8 @@ import { useQueryClient } from '@tanstack/react-query'
 
 import type { ApiRequest } from '@core/api/operations'
 import type { PostComment, VisibleComment } from '@core/community/comment'
+import { updatePagedItems } from '@core/hooks/usePagedQuery'
 
-import { updatePagedItems } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { COMMUNITY_KEYS, invalidatePostingAccess, updateCachedPost } from './community-cache'
 

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import { getBoard } from '@core/community/board'
 import type { Author } from '@core/community/post'
+import { useLanguage } from '@core/hooks/useLanguage'
 import { specialtyNames } from '@core/reference/specialties'
-
-import { useLanguage } from '../useLanguage'
 
 interface CommunityNames {
 	getAuthorName(author: Author): string

@@ -3,8 +3,8 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import type { PostComment } from '@core/community/comment'
 import type { CommunityHome } from '@core/community/community-home'
 import type { PostDetail, PostSort, PostSummary } from '@core/community/post'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { COMMUNITY_KEYS } from './community-cache'
 

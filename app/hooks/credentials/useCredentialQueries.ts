@@ -1,9 +1,9 @@
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 
 import type { Credential, CredentialDecision, CredentialReview } from '@core/credentials/credential'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 
 import { MODERATION_QUERY_KEY } from '../moderation/useModerationQueries'
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 
 export function useCredentialsQuery(decision: CredentialDecision | null): PagedQuery<Credential> {

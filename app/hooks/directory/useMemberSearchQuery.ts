@@ -1,10 +1,10 @@
 import type { Profile } from '@core/directory/profile'
 import { toSearchTerm } from '@core/directory/profile-search'
+import { useDebouncedValue } from '@core/hooks/useDebouncedValue'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 
 import { searchProfiles } from '@/services/directory/profile.service'
 
-import { useDebouncedValue } from '../useDebouncedValue'
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 
 export function useMemberSearchQuery(searchText: string): PagedQuery<Profile> {

@@ -1,6 +1,5 @@
 import { type MemberDescription, formatMemberSubtitle } from '@core/directory/member-subtitle'
-
-import { useLanguage } from '../useLanguage'
+import { useLanguage } from '@core/hooks/useLanguage'
 
 export function useMemberSubtitle(): (member: MemberDescription) => string {
 	const language = useLanguage()

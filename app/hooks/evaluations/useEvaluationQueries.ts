@@ -3,6 +3,8 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import type { HospitalEvaluation } from '@core/evaluations/evaluation'
 import { type EvaluationYear, getSpecialtyAverage } from '@core/evaluations/evaluation-year'
 import type { Scores } from '@core/evaluations/scores'
+import { useDebouncedValue } from '@core/hooks/useDebouncedValue'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import { normalizeHospitalName } from '@core/text/text'
 
 import {
@@ -13,8 +15,6 @@ import {
 	fetchEvaluations
 } from '@/services/evaluations/evaluation.service'
 
-import { useDebouncedValue } from '../useDebouncedValue'
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 
 export type EvaluationTarget = TrainingProgram & { year: number }

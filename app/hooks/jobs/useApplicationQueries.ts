@@ -1,5 +1,6 @@
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { Application, ApplicationKey, ApplicationStatus } from '@core/jobs/application'
 
 import {
@@ -8,7 +9,6 @@ import {
 	fetchOwnApplicationPage
 } from '@/services/jobs/application.service'
 
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { JOBS_QUERY_KEY } from './useJobsApi'
 

@@ -9,6 +9,7 @@ import {
 import { useMemo } from 'react'
 
 import type { Page } from '@core/api/page'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import { SEOUL_TIME_ZONE } from '@core/time/seoul-date'
 
 import {
@@ -19,7 +20,6 @@ import {
 	fetchSavedPostingPage
 } from '@/services/jobs/posting.service'
 
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { useToday } from '../useToday'
 import { JOBS_QUERY_KEY } from './useJobsApi'

@@ -1,11 +1,11 @@
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 
 import type { ApiOutput } from '@core/api/operations'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { PostingStatus, RecruiterPosting } from '@core/jobs/posting'
 import type { RecruiterRequest, RecruiterRequestStatus } from '@core/jobs/recruiter-request'
 
 import { MODERATION_QUERY_KEY } from '../moderation/useModerationQueries'
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { JOBS_QUERY_KEY } from './useJobsApi'
 

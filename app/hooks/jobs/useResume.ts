@@ -1,11 +1,11 @@
 import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query'
 
+import { useLanguage } from '@core/hooks/useLanguage'
 import type { ResumeContent } from '@core/jobs/resume.schema'
 
 import { type OwnResume, fetchOwnResume, saveResume } from '@/services/jobs/resume.service'
 
 import { useCurrentUser } from '../useCurrentUser'
-import { useLanguage } from '../useLanguage'
 import { useSession } from '../useSession'
 import { JOBS_QUERY_KEY } from './useJobsApi'
 

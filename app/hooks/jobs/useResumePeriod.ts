@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { ResumeEntry } from '@core/jobs/resume.schema'
-
-import { useFormat } from '../useFormat'
 
 /** Returns a formatter of an entry's period, such as `Mar 2021 – Present`. An undated entry gives null. */
 export function useResumePeriod(): (entry: ResumeEntry) => string | null {

@@ -1,8 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 
+import { updatePagedItems } from '@core/hooks/usePagedQuery'
+
 import { type PostingListing, setPostingSaved } from '@/services/jobs/posting.service'
 
-import { updatePagedItems } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { useToast } from '../useToast'
 import { POSTING_LISTS_KEY, getPostingKey } from './usePostingQueries'

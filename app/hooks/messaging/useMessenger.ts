@@ -1,8 +1,8 @@
 import { createContext } from 'react'
 
-import type { Messenger } from '@/services/messaging/messenger'
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
 
-import { useRequiredContext } from '../useRequiredContext'
+import type { Messenger } from '@/services/messaging/messenger'
 
 export const MessengerContext = createContext<Messenger | null>(null)
 

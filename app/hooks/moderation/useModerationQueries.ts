@@ -1,10 +1,10 @@
 import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query'
 
 import type { CallApi } from '@core/api/api-client'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { ModerationOverview } from '@core/moderation/moderation-overview'
 import type { ReportCaseDetail, ReportCaseSummary, ReportStatus } from '@core/moderation/report'
 
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 
 /** The root key of every moderator's query. None is persisted, so the data stays off the disk. */

@@ -1,11 +1,11 @@
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { NewsChannel } from '@core/news/news-channel'
 import type { NewsItem } from '@core/news/news-item'
 
 import { fetchNewsChannels, fetchNewsItems } from '@/services/news/news.service'
 
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 
 export function useNewsChannelsQuery(): UseQueryResult<NewsChannel[]> {

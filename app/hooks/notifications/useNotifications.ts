@@ -1,10 +1,10 @@
 import { useStore } from 'zustand'
 
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { AppNotification } from '@core/notifications/notification'
 
 import { fetchNotifications } from '@/services/notifications/notification.service'
 
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 
 /** Returns 0 when there is no notification. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { useFormat } from '../useFormat'
+import { useFormat } from '@core/hooks/useFormat'
 
 interface PointFormatters {
 	/** "1,300 P" */

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { PointEntry } from '@core/points/point-entry'
 
 import { fetchPointEntries } from '@/services/points/point-entry.service'
 
 import { useCurrentUser } from '../useCurrentUser'
-import { type PagedQuery, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 
 const QUERY_KEY = ['pointEntries']

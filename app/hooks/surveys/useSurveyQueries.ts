@@ -8,9 +8,9 @@ import {
 
 import { toApiError } from '@core/api/api-error'
 import type { ApiRequest } from '@core/api/operations'
+import { type PagedQuery, updatePagedItems, usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { SurveyForm, SurveySummary } from '@core/surveys/survey'
 
-import { type PagedQuery, updatePagedItems, usePagedQuery } from '../usePagedQuery'
 import { useSession } from '../useSession'
 import { useStoredSurveyDraft } from './useSurveyDraft'
 

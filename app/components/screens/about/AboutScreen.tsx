@@ -6,13 +6,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useLanguage } from '@core/hooks/useLanguage'
 import { LEGAL_DOCUMENTS, LEGAL_DOCUMENT_NAMES } from '@core/legal/legal-documents'
 
 import { Screen, ScreenHeader, ScrollBody } from '@/components/layout'
 import { ListRow, LogoMark, RowGroup, Text, Wordmark } from '@/components/ui'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useAppServices } from '@/hooks/useAppServices'
-import { useLanguage } from '@/hooks/useLanguage'
 
 export function AboutScreen(): ReactElement {
 	const { t } = useTranslation('settings')

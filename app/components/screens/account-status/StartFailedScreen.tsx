@@ -2,8 +2,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
+
 import { Button, StatusView } from '@/components/ui'
-import { useErrorMessage } from '@/hooks/useErrorMessage'
 
 interface StartFailedScreenProps {
 	error: unknown

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import {
 	type Application,
 	getNextStatuses,
@@ -14,7 +15,6 @@ import { Button, ChoiceCard, FormTextField, Sheet } from '@/components/ui'
 import { useJobsApi } from '@/hooks/jobs/useJobsApi'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useToast } from '@/hooks/useToast'
-import { useZodForm } from '@/hooks/useZodForm'
 
 interface StatusChangeSheetProps {
 	isOpen: boolean

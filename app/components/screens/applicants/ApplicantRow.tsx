@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { Application } from '@core/jobs/application'
 
 import { ApplicationStatusBadge } from '@/components/jobs/ApplicationStatusBadge'
 import { Avatar, ListRow, RowGroup } from '@/components/ui'
 import { useMemberSubtitle } from '@/hooks/directory/useMemberSubtitle'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useFormat } from '@/hooks/useFormat'
 
 export function ApplicantRow({ application }: { application: Application }): ReactElement {
 	const { applicantId, applicantName, createdAt, postingId, resumeSnapshot, status } = application

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { UserBlock } from '@core/directory/user-block'
+import { useFormat } from '@core/hooks/useFormat'
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
 
 import { MemberAvatar } from '@/components/directory/MemberAvatar'
 import { PagedList } from '@/components/layout'
 import { Button, EmptyState, ListRow, RowGroup, RowsSkeleton } from '@/components/ui'
 import { useProfileQuery } from '@/hooks/directory/useProfileQuery'
 import { useUserBlock } from '@/hooks/directory/useUserBlock'
-import { useFormat } from '@/hooks/useFormat'
-import { usePagedQuery } from '@/hooks/usePagedQuery'
 import { useSession } from '@/hooks/useSession'
 import { fetchBlocks } from '@/services/directory/block.service'
 

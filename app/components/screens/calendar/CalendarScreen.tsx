@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { getMonth } from '@core/calendar/calendar-month'
 import { EVENT_TYPES, type EventType } from '@core/calendar/event'
+import { useFormat } from '@core/hooks/useFormat'
 import { SEOUL_TIME_ZONE } from '@core/time/seoul-date'
 
 import { EventRowsSkeleton } from '@/components/calendar/EventRowsSkeleton'
@@ -13,7 +14,6 @@ import { NotificationBell } from '@/components/notifications/NotificationBell'
 import { Chip, ChipRow, EmptyState, IconButton, SectionHeader } from '@/components/ui'
 import { useDayEventsQuery, useEventCountsQuery } from '@/hooks/calendar/useEventQueries'
 import { useReminderSync } from '@/hooks/calendar/useReminders'
-import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useToday'
 
 import { EventRow } from './EventRow'

@@ -5,12 +5,12 @@ import { View } from 'react-native'
 
 import { type CalendarEvent, EVENT_TONES } from '@core/calendar/event'
 import { SEOUL_SHORT_FORMAT, formatEventTime } from '@core/calendar/event-time'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { EVENT_ICONS } from '@/components/calendar/event-icons'
 import { Divider, Icon, ListRow, cn } from '@/components/ui'
 import { useOpenEvent } from '@/hooks/calendar/useEventQueries'
 import { useReminder } from '@/hooks/calendar/useReminders'
-import { useFormat } from '@/hooks/useFormat'
 
 interface EventRowProps {
 	event: CalendarEvent

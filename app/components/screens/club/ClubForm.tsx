@@ -7,6 +7,7 @@ import type { z } from 'zod'
 import { CLUB_TOPICS, type Club } from '@core/community/club'
 import { newClubSchema } from '@core/community/community.schema'
 import { canJoinClub } from '@core/community/posting-policy'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 
 import { CLUB_TOPIC_ICONS } from '@/components/community/community-icons'
@@ -23,7 +24,6 @@ import {
 import { useConfirmPersonalData } from '@/hooks/community/useConfirmPersonalData'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
-import { useZodForm } from '@/hooks/useZodForm'
 
 interface ClubFormProps {
 	/** The club to edit, or null for a new one. */

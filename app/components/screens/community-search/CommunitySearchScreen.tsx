@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { getBoard } from '@core/community/board'
+import { useDebouncedValue } from '@core/hooks/useDebouncedValue'
 import { LIMITS } from '@core/limits'
 import { normalizeLine } from '@core/text/text'
 
@@ -16,7 +17,6 @@ import { Chip, ChipRow, EmptyState, SearchField } from '@/components/ui'
 import { useClubQuery, useClubSearchQuery } from '@/hooks/community/useClubQueries'
 import { useCommunityNames } from '@/hooks/community/useCommunityNames'
 import { usePostSearchQuery } from '@/hooks/community/usePostQueries'
-import { useDebouncedValue } from '@/hooks/useDebouncedValue'
 import type { ScreenProps } from '@/navigation/route-table'
 
 const SEARCH_SCOPES = ['clubs', 'posts'] as const

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react'
 
 import type { Conversation } from '@core/messaging/conversation'
 
-import { useSheetSubject } from '@/hooks/messaging/useSheetSubject'
+import { useSheetSubject } from '@/hooks/useSheetSubject'
 import type { Timeline } from '@/services/messaging/timeline'
 import type { MessageRow } from '@/services/messaging/timeline-row'
 

@@ -5,7 +5,7 @@ import type { ImageAttachment } from '@core/messaging/envelope'
 
 import { ImageViewer } from '@/components/media/ImageViewer'
 import { useMessageImageQuery } from '@/hooks/messaging/useMessageImageQuery'
-import type { SheetVisibility } from '@/hooks/messaging/useSheetSubject'
+import type { SheetVisibility } from '@/hooks/useSheetSubject'
 import { type MessageRow, findMessageRow } from '@/services/messaging/timeline-row'
 
 import { WhisperCountdownBar } from './message/WhisperCountdownBar'

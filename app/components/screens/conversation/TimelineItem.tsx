@@ -3,13 +3,13 @@ import { type ReactElement, memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { GroupNotice } from '@core/messaging/message'
 
 import { Icon, Text, Touchable } from '@/components/ui'
 import { useMemberName } from '@/hooks/messaging/useMemberNames'
 import { useNoticeText } from '@/hooks/messaging/useMessageSummary'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useToday'
 import type { TimelineRow } from '@/services/messaging/timeline-row'
 

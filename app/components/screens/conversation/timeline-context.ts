@@ -1,8 +1,8 @@
 import { createContext } from 'react'
 
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
 import type { WhisperTtlSec } from '@core/messaging/conversation'
 
-import { useRequiredContext } from '@/hooks/useRequiredContext'
 import type { Timeline } from '@/services/messaging/timeline'
 import type { MessageRow } from '@/services/messaging/timeline-row'
 

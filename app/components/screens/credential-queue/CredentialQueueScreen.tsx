@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { CREDENTIAL_DECISIONS, type CredentialDecision } from '@core/credentials/credential'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { PagedList, Screen, ScreenHeader } from '@/components/layout'
 import { Avatar, Chip, ChipRow, EmptyState, ListRow, RowGroup, Text } from '@/components/ui'
 import { useCredentialsQuery } from '@/hooks/credentials/useCredentialQueries'
 import { useMemberSubtitle } from '@/hooks/directory/useMemberSubtitle'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useFormat } from '@/hooks/useFormat'
 
 export function CredentialQueueScreen(): ReactElement {
 	const { t } = useTranslation('credentials')

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { CREDENTIAL_STATUS_TONES, type CredentialReview } from '@core/credentials/credential'
+import { useFormat } from '@core/hooks/useFormat'
+import { useLanguage } from '@core/hooks/useLanguage'
 import { getSchoolName } from '@core/reference/medical-schools'
 
 import { FactRow } from '@/components/directory/FactRow'
 import { Badge, RowGroup, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
-import { useLanguage } from '@/hooks/useLanguage'
 
 export function CredentialFacts({
 	credential,

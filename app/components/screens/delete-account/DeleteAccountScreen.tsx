@@ -5,12 +5,12 @@ import UserX from 'lucide-react-native/icons/user-x'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import { LIMITS } from '@core/limits'
 
 import { Screen, ScreenFooter, ScreenHeader, ScrollBody } from '@/components/layout'
 import { Button, ListRow, Notice, OfflineBanner, RowGroup, SwitchRow } from '@/components/ui'
 import { useConfirm } from '@/hooks/useConfirm'
-import { useFormat } from '@/hooks/useFormat'
 import { useIsOffline } from '@/hooks/useIsOffline'
 import { useSession } from '@/hooks/useSession'
 import { useToast } from '@/hooks/useToast'

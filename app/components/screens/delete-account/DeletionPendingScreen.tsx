@@ -3,8 +3,9 @@ import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { Button, StatusView } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 import { useSession } from '@/hooks/useSession'
 import { useToast } from '@/hooks/useToast'
 

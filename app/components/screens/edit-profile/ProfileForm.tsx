@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { Profile } from '@core/directory/profile'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 import { profileDetailsSchema } from '@core/settings/settings.contract'
 
@@ -17,7 +18,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useSession } from '@/hooks/useSession'
 import { useToast } from '@/hooks/useToast'
-import { useZodForm } from '@/hooks/useZodForm'
 import { type PickedImage, toImageSource } from '@/libs/image/picked-image'
 import { uploadImage } from '@/services/media/upload.service'
 

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next'
 
 import type { EvaluationYear } from '@core/evaluations/evaluation-year'
 import { SCORE_METRICS, type ScoreMetric } from '@core/evaluations/scores'
+import { useSpecialtyOptions } from '@core/hooks/useSpecialtyOptions'
 import { LIMITS } from '@core/limits'
 
 import { EvaluationCard } from '@/components/evaluations/EvaluationCard'
 import { PagedList } from '@/components/layout'
 import { ChipRow, EmptyState, FilterChip, SearchField, Text } from '@/components/ui'
-import { useSpecialtyOptions } from '@/hooks/directory/useSpecialtyOptions'
 import { useEvaluationsQuery } from '@/hooks/evaluations/useEvaluationQueries'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'

@@ -7,11 +7,11 @@ import { View } from 'react-native'
 
 import { type CalendarEvent, EVENT_TONES, type EventStatus } from '@core/calendar/event'
 import { formatEventTime } from '@core/calendar/event-time'
+import { useFormat } from '@core/hooks/useFormat'
 import { SEOUL_TIME_ZONE } from '@core/time/seoul-date'
 
 import { EVENT_ICONS } from '@/components/calendar/event-icons'
 import { Badge, Card, Gradient, IconTile, ListRow, RowGroup, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 import { useInAppBrowser } from '@/hooks/useInAppBrowser'
 
 interface EventOverviewProps {

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next'
 
 import type { EventDetails } from '@core/calendar/event'
 import { SEOUL_SHORT_FORMAT } from '@core/calendar/event-time'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { ScreenFooter } from '@/components/layout'
 import { ActionSheet, Button } from '@/components/ui'
 import { useReminder } from '@/hooks/calendar/useReminders'
-import { useFormat } from '@/hooks/useFormat'
 import { LEAD_TIMES_MS, listLeadTimes } from '@/services/calendar/reminder.service'
 
 import { useReminderActions } from './useReminderActions'

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next'
 
 import type { EventDetails } from '@core/calendar/event'
 import { SEOUL_SHORT_FORMAT } from '@core/calendar/event-time'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { IconButton, ListRow, RowGroup, SectionHeader } from '@/components/ui'
 import { useReminder } from '@/hooks/calendar/useReminders'
-import { useFormat } from '@/hooks/useFormat'
 
 import { useReminderActions } from './useReminderActions'
 

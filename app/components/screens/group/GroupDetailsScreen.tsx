@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { PagedQuery } from '@core/hooks/usePagedQuery'
 import { type Conversation, isGroupManager } from '@core/messaging/conversation'
 
 import { PagedList, Screen, ScreenHeader } from '@/components/layout'
@@ -11,9 +12,8 @@ import { Badge, ListRow } from '@/components/ui'
 import { useMemberSubtitle } from '@/hooks/directory/useMemberSubtitle'
 import { useProfileQuery } from '@/hooks/directory/useProfileQuery'
 import { useMemberName } from '@/hooks/messaging/useMemberNames'
-import { useSheetSubject } from '@/hooks/messaging/useSheetSubject'
-import type { PagedQuery } from '@/hooks/usePagedQuery'
 import { useSession } from '@/hooks/useSession'
+import { useSheetSubject } from '@/hooks/useSheetSubject'
 import type { ScreenProps } from '@/navigation/route-table'
 
 import { GroupMemberSheet } from './GroupMemberSheet'

@@ -8,10 +8,10 @@ import { type Conversation, isGroupManager } from '@core/messaging/conversation'
 
 import { ActionSheet } from '@/components/ui'
 import { useMemberName } from '@/hooks/messaging/useMemberNames'
-import type { SheetVisibility } from '@/hooks/messaging/useSheetSubject'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useSession } from '@/hooks/useSession'
+import type { SheetVisibility } from '@/hooks/useSheetSubject'
 
 export function GroupMemberSheet({
 	group,

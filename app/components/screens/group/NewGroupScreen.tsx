@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { createId } from '@core/id'
 
 import { useMessenger } from '@/hooks/messaging/useMessenger'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useZodForm } from '@/hooks/useZodForm'
 import { createGroup } from '@/services/messaging/conversation.service'
 
 import { GroupMemberPicker } from './GroupMemberPicker'

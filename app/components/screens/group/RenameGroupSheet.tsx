@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import type { Conversation } from '@core/messaging/conversation'
 
 import { Button, Sheet } from '@/components/ui'
-import type { SheetVisibility } from '@/hooks/messaging/useSheetSubject'
 import { useSession } from '@/hooks/useSession'
-import { useZodForm } from '@/hooks/useZodForm'
+import type { SheetVisibility } from '@/hooks/useSheetSubject'
 
 import { GroupTitleField, groupTitleFormSchema } from './GroupTitleField'
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { PublishedPosting } from '@core/jobs/posting'
 
 import { FactRow } from '@/components/directory/FactRow'
 import { HospitalTile } from '@/components/jobs/HospitalTile'
 import { PostingStatusBadge } from '@/components/jobs/PostingStatusBadge'
 import { Card, Gradient, RowGroup, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 
 export function PostingOverview({ posting }: { posting: PublishedPosting }): ReactElement {
 	const { t } = useTranslation(['jobs', 'regions'])

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { Chip, ChipRow, FilterChip, Text } from '@/components/ui'
 import { usePostingOptions } from '@/hooks/jobs/usePostingOptions'
 import type { PostingSearch } from '@/hooks/jobs/usePostingSearch'
-import { useFormat } from '@/hooks/useFormat'
 import { MAX_COUNTED_POSTINGS } from '@/services/jobs/posting.service'
 
 interface PostingFilterBarProps {

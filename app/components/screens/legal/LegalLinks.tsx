@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { useLanguage } from '@core/hooks/useLanguage'
 import { LEGAL_DOCUMENTS, LEGAL_DOCUMENT_NAMES } from '@core/legal/legal-documents'
 
 import { TextButton, cn } from '@/components/ui'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useLanguage } from '@/hooks/useLanguage'
 
 export function LegalLinks({ className }: { className?: string }): ReactElement {
 	const navigation = useAppNavigation()

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
+import { useLanguage } from '@core/hooks/useLanguage'
 import { LEGAL_DOCUMENTS, LEGAL_VERSION, type LegalDocumentName } from '@core/legal/legal-documents'
 
 import { Screen, ScreenHeader, ScrollBody } from '@/components/layout'
 import { Notice, Text } from '@/components/ui'
 import { useAppServices } from '@/hooks/useAppServices'
-import { useFormat } from '@/hooks/useFormat'
-import { useLanguage } from '@/hooks/useLanguage'
 import type { ScreenProps } from '@/navigation/route-table'
 
 export function LegalScreen({ route }: ScreenProps<{ document: LegalDocumentName }>): ReactElement {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { Conversation } from '@core/messaging/conversation'
 
 import { ConversationAvatar } from '@/components/messaging/ConversationAvatar'
@@ -13,7 +14,6 @@ import { CountBadge, Icon, Text, Touchable, cn } from '@/components/ui'
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle'
 import { useMessenger } from '@/hooks/messaging/useMessenger'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useFormat } from '@/hooks/useFormat'
 import { usePreferences } from '@/hooks/usePreferences'
 import { getActivityTime } from '@/services/messaging/outbox-entry'
 

@@ -10,7 +10,7 @@ import { useConversationFlagActions } from '@/components/messaging/useConversati
 import { NotificationBell } from '@/components/notifications/NotificationBell'
 import { ActionSheet, Button, IconButton, SearchField } from '@/components/ui'
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle'
-import { type SheetVisibility, useSheetSubject } from '@/hooks/messaging/useSheetSubject'
+import { type SheetVisibility, useSheetSubject } from '@/hooks/useSheetSubject'
 import { useToday } from '@/hooks/useToday'
 
 import { ConversationListHeader } from './ConversationListHeader'

@@ -4,11 +4,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { QueryView, Screen, ScreenHeader, ScrollBody } from '@/components/layout'
 import { Badge, ListRow, RowGroup, RowsSkeleton } from '@/components/ui'
 import { useModerationOverviewQuery } from '@/hooks/moderation/useModerationQueries'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useFormat } from '@/hooks/useFormat'
 
 const QUEUES = [
 	{ name: 'credentials', route: 'CredentialQueue', icon: ShieldCheck, tone: 'primary' },

@@ -6,11 +6,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { ListRow, RowGroup, ShortcutTile } from '@/components/ui'
 import { useOpenSurveyCount } from '@/hooks/surveys/useOpenSurveyCount'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
-import { useFormat } from '@/hooks/useFormat'
 
 export function MemberShortcuts(): ReactElement {
 	const { t } = useTranslation('settings')

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import { type Application, canWithdraw } from '@core/jobs/application'
 
 import { ApplicationSummary } from '@/components/jobs/ApplicationSummary'
 import { Card, Divider, Notice, Text, TextButton, Touchable } from '@/components/ui'
 import { useWithdrawApplication } from '@/hooks/jobs/useWithdrawApplication'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useFormat } from '@/hooks/useFormat'
 
 interface ApplicationCardProps {
 	application: Application

@@ -10,8 +10,8 @@ import { ResumeSheet } from '@/components/jobs/ResumeSheet'
 import { PagedList, Screen, ScreenHeader } from '@/components/layout'
 import { EmptyState, IconButton } from '@/components/ui'
 import { useOwnApplicationsQuery } from '@/hooks/jobs/useApplicationQueries'
-import { useSheetSubject } from '@/hooks/messaging/useSheetSubject'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useSheetSubject } from '@/hooks/useSheetSubject'
 
 import { ApplicationCard } from './ApplicationCard'
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { getSeededTone } from '@core/design/tones'
+import { useFormat } from '@core/hooks/useFormat'
 import type { NewsItem } from '@core/news/news-item'
 
 import { Badge, Card, Gradient, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 import { useInAppBrowser } from '@/hooks/useInAppBrowser'
 
 interface ArticleCardProps {

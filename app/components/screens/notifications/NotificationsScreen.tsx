@@ -2,12 +2,13 @@ import Bell from 'lucide-react-native/icons/bell'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { PagedList, Screen, ScreenHeader } from '@/components/layout'
 import { NOTIFICATION_PRESENTATIONS } from '@/components/notifications/notification-presentation'
 import { useNotificationRouting } from '@/components/notifications/useNotificationRouting'
 import { Badge, EmptyState, ListRow, cn } from '@/components/ui'
 import { useNotificationsQuery } from '@/hooks/notifications/useNotifications'
-import { useFormat } from '@/hooks/useFormat'
 
 import { useNotificationsReadTime } from './useNotificationsReadTime'
 

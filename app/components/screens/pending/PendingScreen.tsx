@@ -3,9 +3,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { Button, Notice, StatusView, Text } from '@/components/ui'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
-import { useFormat } from '@/hooks/useFormat'
 import { useIsOffline } from '@/hooks/useIsOffline'
 import { useSession } from '@/hooks/useSession'
 import { refreshAccount } from '@/services/account/account.service'

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { CredentialSummary } from '@core/credentials/credential'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { Badge, ListRow, RowGroup } from '@/components/ui'
 import { useMemberSubtitle } from '@/hooks/directory/useMemberSubtitle'
-import { useFormat } from '@/hooks/useFormat'
 
 const VISIBLE_DIGIT_COUNT = 3
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { PointEntry } from '@core/points/point-entry'
 
 import { IconTile, Text } from '@/components/ui'
 import { useFormatPoints } from '@/hooks/points/useFormatPoints'
-import { useFormat } from '@/hooks/useFormat'
 
 const PRESENTATIONS = {
 	surveyReward: { icon: ClipboardCheck, tone: 'primary' },

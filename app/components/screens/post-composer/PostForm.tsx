@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { isAnonymityRequired } from '@core/community/posting-policy'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 
 import { PostingGate } from '@/components/community/PostingGate'
@@ -14,7 +15,6 @@ import { usePostingAccess } from '@/hooks/community/usePostingAccess'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
-import { useZodForm } from '@/hooks/useZodForm'
 
 import { AnonymityField } from './AnonymityField'
 import { PostImagesField } from './PostImagesField'

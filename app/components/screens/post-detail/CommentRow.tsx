@@ -8,7 +8,7 @@ import type { PostComment, VisibleComment } from '@core/community/comment'
 
 import { AuthorAvatar } from '@/components/community/AuthorAvatar'
 import { Byline } from '@/components/community/Byline'
-import { LinkedMessageText } from '@/components/screens/conversation/message/LinkedMessageText'
+import { LinkedText } from '@/components/text/LinkedText'
 import { Avatar, IconButton, Spinner, Text, Touchable, cn } from '@/components/ui'
 import { useCommunityNames } from '@/hooks/community/useCommunityNames'
 
@@ -68,7 +68,7 @@ export function CommentRow({ comment, onReply, onOptionsPress }: CommentRowProps
 					className='-my-2.5 -mr-2.5'
 				/>
 			</View>
-			<LinkedMessageText text={comment.body} isOnPrimary={false} />
+			<LinkedText text={comment.body} isOnPrimary={false} />
 			{onReply && (
 				<Touchable
 					aria-label={t('comment.replyTo', { name })}

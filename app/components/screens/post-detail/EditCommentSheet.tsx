@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
 import { commentBodySchema } from '@core/community/community.schema'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 
 import { Button, FormTextField, Sheet, type SheetProps } from '@/components/ui'
 import { useConfirmPersonalData } from '@/hooks/community/useConfirmPersonalData'
-import { useZodForm } from '@/hooks/useZodForm'
 
 const commentEditSchema = z.object({ body: commentBodySchema })
 

@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { PostDetail } from '@core/community/post'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { AuthorAvatar } from '@/components/community/AuthorAvatar'
 import { Byline } from '@/components/community/Byline'
-import { LinkedMessageText } from '@/components/screens/conversation/message/LinkedMessageText'
+import { LinkedText } from '@/components/text/LinkedText'
 import { Chip, ChipRow, Notice, Text } from '@/components/ui'
 import { useAuthorBlock } from '@/hooks/community/useAuthorBlock'
 import { useToggleLike } from '@/hooks/community/useToggleLike'
-import { useFormat } from '@/hooks/useFormat'
 
 import { PostImages } from './PostImages'
 
@@ -58,7 +58,7 @@ export function PostArticle({ post, onCommentPress, onRefresh }: PostArticleProp
 			<Text role='heading' variant='title'>
 				{post.title}
 			</Text>
-			<LinkedMessageText text={post.body} isOnPrimary={false} />
+			<LinkedText text={post.body} isOnPrimary={false} />
 			{post.images.length > 0 && <PostImages images={post.images} onRetry={onRefresh} />}
 			<ChipRow isWrapping>
 				<Chip

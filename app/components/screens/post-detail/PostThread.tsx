@@ -6,12 +6,12 @@ import type { TextInput } from 'react-native'
 
 import { type PostComment, type VisibleComment, arrangeComments } from '@core/community/comment'
 import type { PostDetail } from '@core/community/post'
+import type { PagedQuery } from '@core/hooks/usePagedQuery'
 
 import { PagedList } from '@/components/layout'
 import { Divider, EmptyState, RowsSkeleton, SectionHeader } from '@/components/ui'
 import { usePostingAccess } from '@/hooks/community/usePostingAccess'
-import { useSheetSubject } from '@/hooks/messaging/useSheetSubject'
-import type { PagedQuery } from '@/hooks/usePagedQuery'
+import { useSheetSubject } from '@/hooks/useSheetSubject'
 
 import { CommentComposer } from './CommentComposer'
 import { CommentMenu } from './CommentMenu'

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { createId } from '@core/id'
 import {
 	type PostingDetails,
@@ -15,7 +16,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useToast } from '@/hooks/useToast'
-import { useZodForm } from '@/hooks/useZodForm'
 
 interface PostingForm {
 	control: Control<PostingDetails, unknown, PostingDetails>

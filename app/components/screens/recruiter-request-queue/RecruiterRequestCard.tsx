@@ -3,13 +3,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { RecruiterRequest } from '@core/jobs/recruiter-request'
 import { normalizeHospitalName } from '@core/text/text'
 
 import { FactRow } from '@/components/directory/FactRow'
 import { Avatar, Button, ListRow, Notice, RowGroup, Text } from '@/components/ui'
 import { useMemberSubtitle } from '@/hooks/directory/useMemberSubtitle'
-import { useFormat } from '@/hooks/useFormat'
 
 interface RecruiterRequestCardProps {
 	request: RecruiterRequest

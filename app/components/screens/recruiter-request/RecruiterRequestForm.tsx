@@ -2,6 +2,7 @@ import Hospital from 'lucide-react-native/icons/hospital'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { createId } from '@core/id'
 import { type RecruiterRequest, recruiterRequestDetailsSchema } from '@core/jobs/recruiter-request'
 import { LIMITS } from '@core/limits'
@@ -12,7 +13,6 @@ import { useJobsApi } from '@/hooks/jobs/useJobsApi'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useToast } from '@/hooks/useToast'
-import { useZodForm } from '@/hooks/useZodForm'
 
 export function RecruiterRequestForm({
 	previousRequest

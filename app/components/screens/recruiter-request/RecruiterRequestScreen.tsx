@@ -4,13 +4,14 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { FactRow } from '@/components/directory/FactRow'
 import { QueryView, Screen, ScreenHeader, ScrollBody } from '@/components/layout'
 import { EmptyState, RowGroup } from '@/components/ui'
 import { useOwnRecruiterRequestQuery } from '@/hooks/jobs/useRecruiterQueries'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
-import { useFormat } from '@/hooks/useFormat'
 
 import { RecruiterRequestForm } from './RecruiterRequestForm'
 

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { MEMBER_ROLES } from '@core/account/user'
+import { useLanguage } from '@core/hooks/useLanguage'
+import { useSpecialtyOptions } from '@core/hooks/useSpecialtyOptions'
 import { LIMITS } from '@core/limits'
 import { MEDICAL_SCHOOLS } from '@core/reference/medical-schools'
 
 import { ChoiceCard, Field, FormPickerField, FormTextField, PickerField } from '@/components/ui'
-import { useSpecialtyOptions } from '@/hooks/directory/useSpecialtyOptions'
-import { useLanguage } from '@/hooks/useLanguage'
 
 import type { RegistrationControl } from './registration.schema'
 

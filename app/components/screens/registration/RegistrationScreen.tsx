@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { User } from '@core/account/user'
+import { useZodForm } from '@core/hooks/useZodForm'
 
 import { FormBody, Screen, ScreenFooter, ScreenHeader } from '@/components/layout'
 import { Button, FormCheckbox, Notice, ProgressBar } from '@/components/ui'
@@ -11,7 +12,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useToast } from '@/hooks/useToast'
-import { useZodForm } from '@/hooks/useZodForm'
 import type { ScreenProps } from '@/navigation/route-table'
 
 import { AccountLinks } from '../account-status/AccountLinks'

@@ -4,13 +4,13 @@ import UserSearch from 'lucide-react-native/icons/user-search'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import { BAN_DAY_COUNTS, type ReportCaseDetail, type ReportedAuthor } from '@core/moderation/report'
 
 import { ReasonSheet } from '@/components/moderation/ReasonSheet'
 import { ActionSheet, ListRow, RowGroup } from '@/components/ui'
 import { useModerationApi } from '@/hooks/moderation/useModerationQueries'
 import { useConfirm } from '@/hooks/useConfirm'
-import { useFormat } from '@/hooks/useFormat'
 
 export function AuthorPanel({ reportCase }: { reportCase: ReportCaseDetail }): ReactElement {
 	const { t } = useTranslation('moderation')

@@ -3,11 +3,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { ReportedVersion } from '@core/moderation/report'
 
 import { ReviewPhotos } from '@/components/moderation/ReviewPhotos'
 import { Badge, Card, ListRow, Notice, RowGroup, SectionHeader, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 
 export function ReportedVersionView({
 	version,

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { ReportCaseSummary } from '@core/moderation/report'
 
 import { Badge, Card, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 
 export function ReportCaseCard({
 	reportCase,

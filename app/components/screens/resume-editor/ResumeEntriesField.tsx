@@ -18,7 +18,7 @@ import { LIMITS } from '@core/limits'
 
 import { type IconComponent, ListRow, RowGroup, SectionHeader, type Tone } from '@/components/ui'
 import { useResumePeriod } from '@/hooks/jobs/useResumePeriod'
-import { useSheetSubject } from '@/hooks/messaging/useSheetSubject'
+import { useSheetSubject } from '@/hooks/useSheetSubject'
 import { useToast } from '@/hooks/useToast'
 
 import { ResumeEntrySheet } from './ResumeEntrySheet'

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import {
 	MAX_ENTRY_NOTE_LENGTH,
 	type ResumeEntry,
@@ -11,7 +12,6 @@ import { LIMITS } from '@core/limits'
 
 import { Button, FormMonthField, FormTextField, Sheet } from '@/components/ui'
 import { useConfirm } from '@/hooks/useConfirm'
-import { useZodForm } from '@/hooks/useZodForm'
 
 interface ResumeEntrySheetProps {
 	isOpen: boolean

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { type ResumeSnapshot, buildResumeSnapshot } from '@core/jobs/resume'
 import {
 	MAX_INTRODUCTION_LENGTH,
@@ -15,12 +16,11 @@ import { ResumeSheet } from '@/components/jobs/ResumeSheet'
 import { FormBody, ScreenFooter } from '@/components/layout'
 import { Button, FieldError, FormTextField, Notice } from '@/components/ui'
 import { useSaveResume } from '@/hooks/jobs/useResume'
-import { useSheetSubject } from '@/hooks/messaging/useSheetSubject'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useSheetSubject } from '@/hooks/useSheetSubject'
 import { useToast } from '@/hooks/useToast'
-import { useZodForm } from '@/hooks/useZodForm'
 
 import { ResumeEntriesField } from './ResumeEntriesField'
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { RESEND_DELAY_MS, type SentCode } from '@core/account/send-sign-in-code'
+import { useCountdown } from '@core/hooks/useCountdown'
+import { useFormat } from '@core/hooks/useFormat'
 import { createId } from '@core/id'
 import { LIMITS } from '@core/limits'
 
 import { Button, FieldError, Notice, Text, TextButton } from '@/components/ui'
 import { useAppServices } from '@/hooks/useAppServices'
-import { useCountdown } from '@/hooks/useCountdown'
-import { useFormat } from '@/hooks/useFormat'
 import { signInWithCode } from '@/services/account/sign-in.service'
 
 import { CodeInput } from './CodeInput'

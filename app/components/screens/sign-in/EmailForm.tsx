@@ -4,9 +4,9 @@ import { View } from 'react-native'
 
 import type { SentCode } from '@core/account/send-sign-in-code'
 import { requestCodeSchema } from '@core/account/sign-in.schema'
+import { useZodForm } from '@core/hooks/useZodForm'
 
 import { Button, FormTextField, Notice, Text } from '@/components/ui'
-import { useZodForm } from '@/hooks/useZodForm'
 
 import { LegalLinks } from '../legal/LegalLinks'
 import { useRequestCodeMutation } from './useRequestCodeMutation'

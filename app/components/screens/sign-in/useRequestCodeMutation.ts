@@ -1,9 +1,9 @@
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
 import { type SentCode, sendSignInCode } from '@core/account/send-sign-in-code'
+import { useLanguage } from '@core/hooks/useLanguage'
 
 import { useAppServices } from '@/hooks/useAppServices'
-import { useLanguage } from '@/hooks/useLanguage'
 
 export function useRequestCodeMutation(
 	onSent: (sentCode: SentCode) => void

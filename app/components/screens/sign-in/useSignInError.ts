@@ -1,6 +1,5 @@
 import { isConnectionError, toApiError } from '@core/api/api-error'
-
-import { useErrorMessage } from '@/hooks/useErrorMessage'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
 interface SignInError {
 	/** The server refused the input. */

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { SurveySummary } from '@core/surveys/survey'
 import { SEOUL_TIME_ZONE, getSeoulDate } from '@core/time/seoul-date'
 
@@ -11,7 +12,6 @@ import { RewardBadge } from '@/components/surveys/RewardBadge'
 import { Badge, Card, IconTile, Text } from '@/components/ui'
 import { useStoredSurveyDraft } from '@/hooks/surveys/useSurveyDraft'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useToday'
 
 const LOW_REMAINING_RESPONSE_COUNT = 20

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { LinkedText } from '@/components/text/LinkedText'
 import { Text, cn } from '@/components/ui'
 import { useMessageSummary } from '@/hooks/messaging/useMessageSummary'
 import type { MessageRow } from '@/services/messaging/timeline-row'
 
 import { useTimelineContext } from '../timeline-context'
-import { LinkedMessageText } from './LinkedMessageText'
 import { LongPressArea } from './LongPressArea'
 import { MessageFooter } from './MessageFooter'
 import { MessagePhoto } from './MessagePhoto'
@@ -47,9 +47,7 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactElement {
 					{!!content?.replyToId && (
 						<MessageQuote messageId={content.replyToId} isOnPrimary={isOwn} />
 					)}
-					{!!content?.text && (
-						<LinkedMessageText text={content.text} isOnPrimary={isOwn} />
-					)}
+					{!!content?.text && <LinkedText text={content.text} isOnPrimary={isOwn} />}
 					{!content && (
 						<Text variant='secondary' tone={isOwn ? 'onPrimary' : 'muted'}>
 							{summarizeBody(body)}

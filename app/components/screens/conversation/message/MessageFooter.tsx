@@ -6,8 +6,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { Icon, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
 import type { MessageRow } from '@/services/messaging/timeline-row'
 
 import { useTimelineContext } from '../timeline-context'

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useCountdown } from '@core/hooks/useCountdown'
+import { useFormat } from '@core/hooks/useFormat'
 import type { WhisperTtlSec } from '@core/messaging/conversation'
 
 import { Text, cn } from '@/components/ui'
-import { useCountdown } from '@/hooks/useCountdown'
-import { useFormat } from '@/hooks/useFormat'
 
 interface WhisperCountdownBarProps {
 	endsAt: number

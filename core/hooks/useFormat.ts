@@ -1,7 +1,6 @@
 import { useMemo } from 'react'
 
-import { type Formatters, createFormatters } from '@core/i18n/format'
-
+import { type Formatters, createFormatters } from '../i18n/format'
 import { useLanguage } from './useLanguage'
 
 /** The date and number formatters, bound to the language in use. */

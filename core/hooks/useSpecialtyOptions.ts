@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { SPECIALTIES, type Specialty } from '@core/reference/specialties'
+import { SPECIALTIES, type Specialty } from '../reference/specialties'
 
 export function useSpecialtyOptions(): { value: Specialty; label: string }[] {
 	const { t } = useTranslation('specialties')

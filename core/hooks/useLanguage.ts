@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react'
 
-import type { Language } from '@core/i18n/define-strings'
+import type { Language } from '../i18n/define-strings'
 
 export const LanguageContext = createContext<Language>('en')
 

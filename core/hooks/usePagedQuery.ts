@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query'
 import { useMemo } from 'react'
 
-import type { Cursor, Page } from '@core/api/page'
+import type { Cursor, Page } from '../api/page'
 
 export interface PagedQuery<Item> {
 	items: Item[]

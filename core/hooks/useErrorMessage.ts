@@ -1,7 +1,6 @@
 import { useCallback } from 'react'
 
-import { toApiError } from '@core/api/api-error'
-
+import { toApiError } from '../api/api-error'
 import { useDynamicTranslation } from './useDynamicTranslation'
 
 /** Returns a function that puts any thrown value in the user's words. */

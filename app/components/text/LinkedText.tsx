@@ -7,7 +7,7 @@ import { useToast } from '@/hooks/useToast'
 
 const WEB_URL_PATTERN = /^https?:\/\//i
 
-export function LinkedMessageText({
+export function LinkedText({
 	text,
 	isOnPrimary
 }: {

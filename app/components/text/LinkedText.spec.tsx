@@ -3,13 +3,13 @@ import { openURL } from 'expo-linking'
 
 import { renderComponent } from '@tests/support/render-screen'
 
-import { LinkedMessageText } from './LinkedMessageText'
+import { LinkedText } from './LinkedText'
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }))
 
-describe('LinkedMessageText', () => {
+describe('LinkedText', () => {
 	it('opens a tapped web address', async () => {
-		await renderComponent(<LinkedMessageText text='자료는 example.com/sepsis 참고하세요.' />)
+		await renderComponent(<LinkedText text='자료는 example.com/sepsis 참고하세요.' />)
 
 		fireEvent.press(screen.getByRole('link'))
 
@@ -18,7 +18,7 @@ describe('LinkedMessageText', () => {
 
 	it('links no other scheme and no dosage', async () => {
 		await renderComponent(
-			<LinkedMessageText text='javascript:alert(1) file:///etc/hosts 0.5 mg b.i.d' />
+			<LinkedText text='javascript:alert(1) file:///etc/hosts 0.5 mg b.i.d' />
 		)
 
 		expect(screen.queryByRole('link')).toBeNull()

@@ -3,8 +3,7 @@ import { useMemo } from 'react'
 import { type FieldValues, type UseFormProps, type UseFormReturn, useForm } from 'react-hook-form'
 import type { z } from 'zod'
 
-import { localizeSchema } from '@core/i18n/validation-message'
-
+import { localizeSchema } from '../i18n/validation-message'
 import { useDynamicTranslation } from './useDynamicTranslation'
 
 /** `useForm` validated by `schema`, with localized messages. A field is first checked when it loses focus. */

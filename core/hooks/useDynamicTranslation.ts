@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import type { Translate } from '@core/i18n/validation-message'
+import type { Translate } from '../i18n/validation-message'
 
 /** `t` for keys that are built at run time, which its key types cannot check. */
 export function useDynamicTranslation(): Translate {
