@@ -1,7 +1,8 @@
 import { createContext } from 'react'
 
+import { useRequiredContext } from '@core/hooks/useRequiredContext'
+
 import type { ConsoleServices } from '../services/console-services'
-import { useRequiredContext } from './shared'
 
 export const ConsoleServicesContext = createContext<ConsoleServices | null>(null)
 

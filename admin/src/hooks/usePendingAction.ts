@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { toast } from 'sonner'
 
-import { useErrorMessage } from './shared'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
 /** Ignores calls while a promise from `action` is pending, and shows its rejection as a toast. */
 export function usePendingAction(

@@ -3,8 +3,8 @@ import { useState } from 'react'
 import { useSearchParams } from 'react-router'
 
 import type { Cursor, Page } from '@core/api/page'
+import { type PagedQuery, updatePagedItems, usePagedQuery } from '@core/hooks/usePagedQuery'
 
-import { type PagedQuery, updatePagedItems, usePagedQuery } from './shared'
 import { useShortcuts } from './useShortcuts'
 
 interface ReviewQueueOptions<Item, Status> {

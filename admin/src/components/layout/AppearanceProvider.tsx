@@ -1,7 +1,8 @@
 import { type PropsWithChildren, type ReactElement, useLayoutEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 
-import { LanguageContext } from '@admin/hooks'
+import { LanguageContext } from '@core/hooks/useLanguage'
+
 import { createConsoleI18n } from '@admin/i18n/create-console-i18n'
 import { useAppearanceStore } from '@admin/store/appearance.store'
 

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { Link, ScrollRestoration } from 'react-router'
 
 import { cn } from '@core/design/cn'
+import { useLanguage } from '@core/hooks/useLanguage'
 import { LEGAL_DOCUMENTS, LEGAL_DOCUMENT_NAMES } from '@core/legal/legal-documents'
-
-import { useLanguage } from '@admin/hooks'
 
 import { DocumentTitle } from '../ui/DocumentTitle'
 import { AppearanceControls } from './AppearanceControls'

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { NavLink } from 'react-router'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { UserIdentity } from '@core/members/member'
 
-import { useConsoleServices, useFormat } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 import { useOverviewQuery } from '@admin/hooks/useOverviewQuery'
 
 import { IconButton } from '../ui'

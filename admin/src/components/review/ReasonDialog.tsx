@@ -3,10 +3,9 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 import { reasonSchema } from '@core/text/text.schema'
-
-import { useZodForm } from '@admin/hooks'
 
 import { FormDialog, FormTextField } from '../ui'
 

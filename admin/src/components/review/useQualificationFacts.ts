@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import type { CredentialSummary } from '@core/credentials/credential'
 import type { MemberDescription } from '@core/directory/member-subtitle'
+import { useLanguage } from '@core/hooks/useLanguage'
 import { getSchoolName } from '@core/reference/medical-schools'
-
-import { useLanguage } from '@admin/hooks'
 
 /** The role, number and specialty or school, for a `FactList`. */
 export function useQualificationFacts(

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { DateStyle } from '@core/i18n/format'
 import { SEOUL_TIME_ZONE } from '@core/time/seoul-date'
-
-import { useFormat } from '@admin/hooks'
 
 interface DateTimeProps {
 	time: number

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { isConnectionError } from '@core/api/api-error'
 import type { Tone } from '@core/design/tones'
-
-import { useErrorMessage } from '@admin/hooks'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
 import { Button } from './Button'
 import { IconTile } from './IconTile'

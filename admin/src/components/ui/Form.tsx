@@ -8,8 +8,7 @@ import {
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form'
 
 import { cn } from '@core/design/cn'
-
-import { useErrorMessage } from '@admin/hooks'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
 import { Button, type ButtonProps } from './Button'
 import { Notice } from './Notice'

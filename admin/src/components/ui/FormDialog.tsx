@@ -2,8 +2,8 @@ import { type ReactElement, useId } from 'react'
 import { type FieldValues, FormProvider, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { useDiscardGuard } from '@admin/hooks'
 import { useConfirmDiscard } from '@admin/hooks/useConfirmDiscard'
+import { useDiscardGuard } from '@admin/hooks/useDiscardGuard'
 
 import { Button } from './Button'
 import { Dialog, type DialogProps } from './Dialog'

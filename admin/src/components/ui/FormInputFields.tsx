@@ -3,9 +3,8 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { useTranslation } from 'react-i18next'
 
 import { cn } from '@core/design/cn'
+import { useFormat } from '@core/hooks/useFormat'
 import { countCharacters } from '@core/text/text'
-
-import { useFormat } from '@admin/hooks'
 
 import { Field, type FieldProps, INPUT_CLASSES } from './Field'
 import { formatSeoulInput, parseSeoulInput } from './seoul-input'

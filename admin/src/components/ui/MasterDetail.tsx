@@ -3,8 +3,7 @@ import { Children, type ReactElement, type ReactNode, useEffect, useRef } from '
 import { useTranslation } from 'react-i18next'
 
 import { cn } from '@core/design/cn'
-
-import type { PagedQuery } from '@admin/hooks'
+import type { PagedQuery } from '@core/hooks/usePagedQuery'
 
 import { Card } from './Card'
 import { EmptyState } from './EmptyState'

@@ -2,7 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { type PagedQuery, useErrorMessage } from '@admin/hooks'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
+import type { PagedQuery } from '@core/hooks/usePagedQuery'
 
 import { Button } from './Button'
 import { ErrorState } from './EmptyState'

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 
 import { cn } from '@core/design/cn'
-
-import type { PagedQuery } from '@admin/hooks'
+import type { PagedQuery } from '@core/hooks/usePagedQuery'
 
 import { Card } from './Card'
 import { PagedView } from './QueryView'

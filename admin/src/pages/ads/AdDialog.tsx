@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next'
 
 import { AD_PLACEMENTS, type AdWithImageUrl } from '@core/ads/ad'
 import { AD_TITLE_LENGTH, type AdInput, adInputSchema } from '@core/ads/ad.schema'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { createId } from '@core/id'
 import { LIMITS } from '@core/limits'
 import { addDays } from '@core/time/seoul-date'
 
 import { Card, FormChips, FormDialog, FormTextField } from '@admin/components/ui'
-import { useApiAction, useConsoleServices, useZodForm } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { AdImageField } from './AdImageField'
 import { AdPreview } from './AdPreview'

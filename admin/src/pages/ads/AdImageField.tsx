@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next'
 import { AD_IMAGE_SIZE } from '@core/ads/ad'
 import type { AdInput } from '@core/ads/ad.schema'
 import { cn } from '@core/design/cn'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 import { getMediaPath } from '@core/media/media-path'
 
 import { Field, INPUT_CLASSES } from '@admin/components/ui'
-import { useErrorMessage } from '@admin/hooks'
 
 import { type AdImage, prepareAdImage } from './ad-image'
 

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next'
 
 import { type AdStatus, type AdWithImageUrl, getAdStatus } from '@core/ads/ad'
 import type { Tone } from '@core/design/tones'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { RecordActions } from '@admin/components/publishing/RecordActions'
 import { Badge, Card } from '@admin/components/ui'
-import { useApiAction, useFormat } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 import { AdPreview } from './AdPreview'
 

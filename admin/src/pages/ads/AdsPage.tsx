@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { AdWithImageUrl } from '@core/ads/ad'
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
 import { LIMITS } from '@core/limits'
 import { getSeoulDate } from '@core/time/seoul-date'
 
@@ -15,7 +16,8 @@ import {
 	PagedView,
 	Skeleton
 } from '@admin/components/ui'
-import { useConsoleServices, usePagedQuery, useUrlChoice } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
+import { useUrlChoice } from '@admin/hooks/useUrlChoice'
 
 import { AdDialog } from './AdDialog'
 import { AdTile } from './AdTile'

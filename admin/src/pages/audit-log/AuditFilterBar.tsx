@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useLanguage } from '@core/hooks/useLanguage'
 import { type AuditEntryView, type AuditFilters, auditFiltersSchema } from '@core/members/audit-log'
 import { getDisplayName } from '@core/members/member'
 
 import { Button, Field, INPUT_CLASSES, Select } from '@admin/components/ui'
-import { useApiQuery, useLanguage } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 
 import { ACTION_LABELS, getActionLabel } from './action-labels'
 

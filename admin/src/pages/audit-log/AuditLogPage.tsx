@@ -3,10 +3,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSearchParams } from 'react-router'
 
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
 import { auditFiltersSchema } from '@core/members/audit-log'
 
 import { EmptyState, PageFrame, PagedTable } from '@admin/components/ui'
-import { useConsoleServices, usePagedQuery } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { AuditFilterBar, NO_FILTERS } from './AuditFilterBar'
 import { useAuditColumns } from './useAuditColumns'

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useLanguage } from '@core/hooks/useLanguage'
 import { type AuditEntryView, OPERATOR_ID } from '@core/members/audit-log'
 
 import { MemberLink } from '@admin/components/review/MemberLink'
 import { type Column, DateTime, TextLink } from '@admin/components/ui'
-import { useLanguage } from '@admin/hooks'
 
 import { getActionLabel } from './action-labels'
 

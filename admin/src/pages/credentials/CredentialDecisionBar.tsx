@@ -7,7 +7,7 @@ import type { Credential } from '@core/credentials/credential'
 import { ReasonDialog } from '@admin/components/review/ReasonDialog'
 import { ShortcutHint } from '@admin/components/review/ShortcutHint'
 import { Button, requestConfirmation } from '@admin/components/ui'
-import { useApiAction } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 import { usePendingAction } from '@admin/hooks/usePendingAction'
 import { useShortcuts } from '@admin/hooks/useShortcuts'
 

@@ -9,7 +9,7 @@ import { MemberLink } from '@admin/components/review/MemberLink'
 import { PhotoViewer } from '@admin/components/review/PhotoViewer'
 import { useQualificationFacts } from '@admin/components/review/useQualificationFacts'
 import { Badge, DateTime, DetailPane, FactList, Notice, QueryView } from '@admin/components/ui'
-import { useApiQuery } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 
 import { CredentialDecisionBar } from './CredentialDecisionBar'
 

@@ -8,11 +8,13 @@ import {
 	type CredentialDecision
 } from '@core/credentials/credential'
 import { formatMemberSubtitle } from '@core/directory/member-subtitle'
+import { useFormat } from '@core/hooks/useFormat'
+import { useLanguage } from '@core/hooks/useLanguage'
 
 import { DetailSkeleton } from '@admin/components/review/DetailSkeleton'
 import { QueueFilter } from '@admin/components/review/QueueFilter'
 import { Avatar, EmptyState, ListCard, MasterDetail, PagedCards } from '@admin/components/ui'
-import { useConsoleServices, useFormat, useLanguage } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 import { useReviewQueue } from '@admin/hooks/useReviewQueue'
 
 import { CredentialDetail } from './CredentialDetail'

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DELETION_STATUSES, type DeletionRequestView } from '@core/deletion/deletion-request'
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
 import { getDisplayName } from '@core/members/member'
 
 import { MemberCell } from '@admin/components/review/MemberLink'
@@ -17,7 +18,9 @@ import {
 	PagedTable,
 	requestConfirmation
 } from '@admin/components/ui'
-import { useApiAction, useConsoleServices, usePagedQuery, useUrlChoice } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
+import { useUrlChoice } from '@admin/hooks/useUrlChoice'
 
 export function DeletionRequestsPage(): ReactElement {
 	const { t } = useTranslation(['consoleDeletionRequests', 'console'])

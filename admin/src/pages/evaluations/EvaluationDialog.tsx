@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next'
 import type { HospitalEvaluation } from '@core/evaluations/evaluation'
 import { EVALUATION_LIMITS, evaluationDetailsSchema } from '@core/evaluations/evaluation.schema'
 import { SCORE_CATEGORIES } from '@core/evaluations/scores'
+import { useSpecialtyOptions } from '@core/hooks/useSpecialtyOptions'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 
 import {
@@ -14,7 +16,7 @@ import {
 	FormTextField,
 	requestConfirmation
 } from '@admin/components/ui'
-import { useApiAction, useSpecialtyOptions, useZodForm } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 interface EvaluationDialogProps {
 	/** Null adds a row. */

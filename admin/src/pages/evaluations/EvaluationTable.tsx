@@ -3,15 +3,13 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { HospitalEvaluation } from '@core/evaluations/evaluation'
+import { useDebouncedValue } from '@core/hooks/useDebouncedValue'
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
+import { useSpecialtyOptions } from '@core/hooks/useSpecialtyOptions'
 import type { Specialty } from '@core/reference/specialties'
 
 import { EmptyState, IconButton, PagedTable, SearchField, Select } from '@admin/components/ui'
-import {
-	useConsoleServices,
-	useDebouncedValue,
-	usePagedQuery,
-	useSpecialtyOptions
-} from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { EvaluationDialog } from './EvaluationDialog'
 import { useEvaluationColumns } from './useEvaluationColumns'

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { LIMITS } from '@core/limits'
 
 import { Button, Card, EmptyState, PageFrame, QueryView, Skeleton } from '@admin/components/ui'
-import { useApiQuery } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 
 import { EvaluationDialog } from './EvaluationDialog'
 import { EvaluationTable } from './EvaluationTable'

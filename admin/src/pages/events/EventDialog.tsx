@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next'
 
 import { EDITABLE_EVENT_TYPES, type EditableEvent } from '@core/calendar/event'
 import { EVENT_LIMITS, eventInputSchema } from '@core/calendar/event.schema'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { createId } from '@core/id'
 import { LIMITS } from '@core/limits'
 
 import { FormChips, FormDateTimeField, FormDialog, FormTextField } from '@admin/components/ui'
-import { useApiAction, useZodForm } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 interface EventDialogProps {
 	/** Null creates an event. */

@@ -3,9 +3,11 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { EditableEvent } from '@core/calendar/event'
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
 
 import { Button, ChipGroup, EmptyState, PageFrame, PagedTable } from '@admin/components/ui'
-import { useConsoleServices, usePagedQuery, useUrlChoice } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
+import { useUrlChoice } from '@admin/hooks/useUrlChoice'
 
 import { EventDialog } from './EventDialog'
 import { useEventColumns } from './useEventColumns'

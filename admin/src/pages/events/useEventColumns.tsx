@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next'
 
 import { EVENT_TONES, type EditableEvent } from '@core/calendar/event'
 import { formatEventTime } from '@core/calendar/event-time'
+import { useFormat } from '@core/hooks/useFormat'
 
 import { RecordActions } from '@admin/components/publishing/RecordActions'
 import { Badge, type Column, DateTime } from '@admin/components/ui'
-import { useApiAction, useFormat } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 export function useEventColumns(onEdit: (event: EditableEvent) => void): Column<EditableEvent>[] {
 	const { t } = useTranslation(['consoleEvents', 'console', 'calendar'])

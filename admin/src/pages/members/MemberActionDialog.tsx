@@ -5,7 +5,7 @@ import { createId } from '@core/id'
 import { type MemberAction, type MemberDetail, getDisplayName } from '@core/members/member'
 
 import { ReasonDialog } from '@admin/components/review/ReasonDialog'
-import { useApiAction } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 import { EmailDialog, HospitalDialog, PlainActionDialog, PointsDialog } from './MemberFormDialogs'
 

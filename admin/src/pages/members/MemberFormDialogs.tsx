@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { z } from 'zod'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 import {
 	emailChangeSchema,
@@ -11,7 +12,6 @@ import {
 } from '@core/members/member.schema'
 
 import { FormDialog, FormNumberField, FormTextField } from '@admin/components/ui'
-import { useZodForm } from '@admin/hooks'
 
 interface ActionDialogProps<Values> {
 	title: string

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import { type MemberDetail, getDisplayName } from '@core/members/member'
 
 import { DetailSkeleton } from '@admin/components/review/DetailSkeleton'
 import { useQualificationFacts } from '@admin/components/review/useQualificationFacts'
 import { DateTime, DetailPane, FactList, QueryView, Section, Table } from '@admin/components/ui'
-import { useApiQuery, useFormat } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 
 import { useAuditColumns } from '../audit-log/useAuditColumns'
 import { MemberActionList } from './MemberActionList'

@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSearchParams } from 'react-router'
 
+import { useDebouncedValue } from '@core/hooks/useDebouncedValue'
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
 import { MEMBER_FILTERS, type MemberFilter, getDisplayName } from '@core/members/member'
 
 import {
@@ -14,7 +16,7 @@ import {
 	PagedCards,
 	SearchField
 } from '@admin/components/ui'
-import { useConsoleServices, useDebouncedValue, usePagedQuery } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { MemberStatusBadge } from './MemberBadges'
 import { MemberPane } from './MemberPane'

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { createId } from '@core/id'
 import { LIMITS } from '@core/limits'
 import {
@@ -11,7 +12,7 @@ import {
 import { SEOUL_TIME_ZONE } from '@core/time/seoul-date'
 
 import { FormDialog, FormSelect, FormTextField } from '@admin/components/ui'
-import { useApiAction, useZodForm } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 import { useFeedImport } from './useFeedImport'
 

@@ -13,7 +13,7 @@ import {
 	Skeleton,
 	Table
 } from '@admin/components/ui'
-import { useApiQuery } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 
 import { ChannelDialog } from './ChannelDialog'
 import { useChannelColumns } from './useChannelColumns'

@@ -6,7 +6,7 @@ import type { NewsChannelWithFeed } from '@core/news/news-channel'
 
 import { RecordActions } from '@admin/components/publishing/RecordActions'
 import { Badge, Button, type Column, DateTime } from '@admin/components/ui'
-import { useApiAction } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 import { useFeedImport } from './useFeedImport'
 

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner'
 
 import { ApiError } from '@core/api/api-error'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 import type { FeedImport } from '@core/news/news-channel'
 
-import { useApiAction, useErrorMessage } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 interface FeedImportActions {
 	describeImport(feedImport: FeedImport): string

@@ -13,7 +13,7 @@ import {
 	Table,
 	getButtonClasses
 } from '@admin/components/ui'
-import { useApiQuery } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 import { useOverviewQuery } from '@admin/hooks/useOverviewQuery'
 
 import { useAuditColumns } from '../audit-log/useAuditColumns'

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Link } from 'react-router'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { QueueName, QueueSummary } from '@core/moderation/moderation-overview'
 
 import { IconTile } from '@admin/components/ui'
-import { useFormat } from '@admin/hooks'
 
 interface QueueCardProps extends QueueSummary {
 	queueName: QueueName

@@ -3,10 +3,12 @@ import { CalendarCheck } from 'lucide-react'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
+
 import { PublicLayout } from '@admin/components/layout/PublicLayout'
 import { EmptyState } from '@admin/components/ui'
-import { useConsoleServices, useFormat } from '@admin/hooks'
 import { useAuthUser } from '@admin/hooks/useAuthUser'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { SignInForm } from '../sign-in/SignInForm'
 import { DeletionForm } from './DeletionForm'

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import type { ApiInput } from '@core/api/operations'
 import { deletionContract } from '@core/deletion/deletion.contract'
+import { useFormat } from '@core/hooks/useFormat'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 
 import { Button, Form, FormCheckbox, FormError, IconTile, SubmitButton } from '@admin/components/ui'
-import { useFormat, useZodForm } from '@admin/hooks'
 
 const STAGES = [
 	{ name: 'now', icon: EyeOff, tone: 'warning' },

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useLanguage } from '@core/hooks/useLanguage'
 import { formatCalendarDate } from '@core/i18n/format'
 import { LEGAL_DOCUMENTS, LEGAL_VERSION, type LegalDocumentName } from '@core/legal/legal-documents'
 
 import { PublicLayout } from '@admin/components/layout/PublicLayout'
-import { useConsoleServices, useLanguage } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 function LegalPage({ name }: { name: LegalDocumentName }): ReactElement {
 	const { t } = useTranslation('account')

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useLanguage } from '@core/hooks/useLanguage'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { type StaffInvitation, staffInvitationSchema } from '@core/jobs/staff'
 import { LIMITS } from '@core/limits'
 
 import { FormChips, FormDialog, FormTextField } from '@admin/components/ui'
-import { useApiAction, useLanguage, useZodForm } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 import { LANGUAGE_OPTIONS } from '@admin/i18n/language-options'
 
 export function InvitationDialog({

@@ -6,7 +6,7 @@ import { RECRUITER_REQUEST_STATUSES } from '@core/jobs/recruiter-request'
 
 import { QueueFilter } from '@admin/components/review/QueueFilter'
 import { Button, PageFrame } from '@admin/components/ui'
-import { useUrlChoice } from '@admin/hooks'
+import { useUrlChoice } from '@admin/hooks/useUrlChoice'
 
 import { InvitationDialog } from './InvitationDialog'
 import { RequestTable } from './RequestTable'

@@ -5,7 +5,7 @@ import type { RecruiterRequest } from '@core/jobs/recruiter-request'
 
 import { ReasonDialog } from '@admin/components/review/ReasonDialog'
 import { Button, requestConfirmation } from '@admin/components/ui'
-import { useApiAction } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 export function RequestDecisionButtons({
 	id: requestId,

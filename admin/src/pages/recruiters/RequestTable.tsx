@@ -2,6 +2,7 @@ import { BriefcaseMedical } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
 import {
 	RECRUITER_REQUEST_TONES,
 	type RecruiterRequest,
@@ -11,7 +12,7 @@ import { normalizeHospitalName } from '@core/text/text'
 
 import { MemberCell } from '@admin/components/review/MemberLink'
 import { Badge, DateTime, EmptyState, PagedTable } from '@admin/components/ui'
-import { useConsoleServices, usePagedQuery } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { RequestDecisionButtons } from './RequestDecisionButtons'
 

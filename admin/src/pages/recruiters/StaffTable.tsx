@@ -2,11 +2,12 @@ import { Hospital } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { StaffSummary } from '@core/jobs/staff'
 
 import { MemberCell } from '@admin/components/review/MemberLink'
 import { Badge, DateTime, EmptyState, PagedTable } from '@admin/components/ui'
-import { useConsoleServices, usePagedQuery } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 export function StaffTable(): ReactElement {
 	const { t } = useTranslation(['consoleRecruiters', 'console'])

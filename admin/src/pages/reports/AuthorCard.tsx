@@ -2,13 +2,14 @@ import { Ban, UserRound, UserSearch, VenetianMask } from 'lucide-react'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { ReportCaseDetail, ReportedAuthor } from '@core/moderation/report'
 import { SEOUL_TIME_ZONE } from '@core/time/seoul-date'
 
 import { MemberLink } from '@admin/components/review/MemberLink'
 import { ReasonDialog } from '@admin/components/review/ReasonDialog'
 import { Badge, Button, Card, IconTile } from '@admin/components/ui'
-import { useApiAction, useFormat } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 import { BanDialog } from './BanDialog'
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { moderationContract } from '@core/moderation/moderation.contract'
 import { BAN_DAY_COUNTS } from '@core/moderation/report'
 
 import { FormChips, FormDialog } from '@admin/components/ui'
-import { useApiAction, useZodForm } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 
 export function BanDialog({ caseId, onClose }: { caseId: string; onClose(): void }): ReactElement {
 	const { t } = useTranslation(['moderation', 'console'])

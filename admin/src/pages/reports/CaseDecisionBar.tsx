@@ -6,7 +6,7 @@ import type { ReportCaseSummary } from '@core/moderation/report'
 
 import { ShortcutHint } from '@admin/components/review/ShortcutHint'
 import { Button, requestConfirmation } from '@admin/components/ui'
-import { useApiAction } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
 import { usePendingAction } from '@admin/hooks/usePendingAction'
 import { useShortcuts } from '@admin/hooks/useShortcuts'
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { DetailSkeleton } from '@admin/components/review/DetailSkeleton'
 import { Badge, DateTime, DetailPane, QueryView, Section } from '@admin/components/ui'
-import { useApiQuery } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 
 import { AuthorCard } from './AuthorCard'
 import { CaseDecisionBar } from './CaseDecisionBar'

@@ -2,12 +2,13 @@ import { Flag } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import { REPORT_STATUSES, type ReportCaseSummary, type ReportStatus } from '@core/moderation/report'
 
 import { DetailSkeleton } from '@admin/components/review/DetailSkeleton'
 import { QueueFilter } from '@admin/components/review/QueueFilter'
 import { EmptyState, ListCard, MasterDetail, PagedCards } from '@admin/components/ui'
-import { useConsoleServices, useFormat } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 import { useReviewQueue } from '@admin/hooks/useReviewQueue'
 
 import { HiddenBadge, ReasonBadge } from './ReportBadges'

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next'
 
 import { RESEND_DELAY_MS, type SentCode } from '@core/account/send-sign-in-code'
 import { type VerifyCodeInput, verifyCodeSchema } from '@core/account/sign-in.schema'
+import { useCountdown } from '@core/hooks/useCountdown'
+import { useZodForm } from '@core/hooks/useZodForm'
 import { formatCountdown } from '@core/i18n/format'
 import { createId } from '@core/id'
 import { LIMITS } from '@core/limits'
 
 import { Button, Form, FormError, FormTextField, SubmitButton } from '@admin/components/ui'
-import { useConsoleServices, useCountdown, useZodForm } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 interface CodeFormProps extends SentCode {
 	onResend(): Promise<void>

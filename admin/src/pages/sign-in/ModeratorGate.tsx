@@ -9,8 +9,9 @@ import { ConsoleLayout } from '@admin/components/layout/ConsoleLayout'
 import { LoadingPage } from '@admin/components/layout/LoadingPage'
 import { PublicLayout } from '@admin/components/layout/PublicLayout'
 import { Button, EmptyState, ErrorState } from '@admin/components/ui'
-import { useApiQuery, useConsoleServices } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 import { useAuthUser } from '@admin/hooks/useAuthUser'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { SignInForm } from './SignInForm'
 

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next'
 
 import { type SentCode, sendSignInCode } from '@core/account/send-sign-in-code'
 import { requestCodeSchema } from '@core/account/sign-in.schema'
+import { useLanguage } from '@core/hooks/useLanguage'
+import { useZodForm } from '@core/hooks/useZodForm'
 
 import { Form, FormError, FormTextField, SubmitButton } from '@admin/components/ui'
-import { useConsoleServices, useLanguage, useZodForm } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { CodeForm } from './CodeForm'
 

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Link } from 'react-router'
 
+import { usePagedQuery } from '@core/hooks/usePagedQuery'
+
 import { EmptyState, PageFrame, PagedTable, getButtonClasses } from '@admin/components/ui'
-import { useConsoleServices, usePagedQuery } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { useSurveyColumns } from './useSurveyColumns'
 

@@ -2,11 +2,11 @@ import { Circle, Coins, Square } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import { getScaleValues } from '@core/surveys/answers'
 import { type Question, SURVEY_LIMITS, type SurveyDetails } from '@core/surveys/survey.schema'
 
 import { Badge, Button, Card, ProgressBar } from '@admin/components/ui'
-import { useFormat } from '@admin/hooks'
 
 export interface PreviewPosition {
 	questionIndex: number

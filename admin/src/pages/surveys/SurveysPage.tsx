@@ -5,7 +5,7 @@ import { Route, Routes, useParams } from 'react-router'
 import type { SurveyWithState } from '@core/surveys/survey'
 
 import { ErrorState, PageFrame, Skeleton } from '@admin/components/ui'
-import { useApiQuery } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 
 import { SurveyList } from './SurveyList'
 import { SurveyBuilder } from './builder/SurveyBuilder'

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import type { Tone } from '@core/design/tones'
+import { useFormat } from '@core/hooks/useFormat'
 import type { Survey, SurveyState, SurveyWithState } from '@core/surveys/survey'
 
 import { Badge, type Column, DateTime, ProgressBar } from '@admin/components/ui'
-import { useFormat } from '@admin/hooks'
 
 const STATE_TONES: Record<SurveyState, Tone> = {
 	draft: 'warning',

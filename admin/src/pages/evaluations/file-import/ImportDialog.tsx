@@ -3,8 +3,10 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner'
 
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
+
 import { Button, Dialog, Notice, ProgressBar, Select, Skeleton } from '@admin/components/ui'
-import { useDiscardGuard, useErrorMessage } from '@admin/hooks'
+import { useDiscardGuard } from '@admin/hooks/useDiscardGuard'
 import { downloadCsv } from '@admin/services/csv-file'
 
 import { FilePicker } from './FilePicker'

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { EVALUATION_LIMITS, type EvaluationDetails } from '@core/evaluations/evaluation.schema'
 import { createId } from '@core/id'
 
-import { useConsoleServices } from '@admin/hooks'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 export interface UploadProgress {
 	importId: string

@@ -3,12 +3,14 @@ import { type Control, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useNavigate } from 'react-router'
 
+import { useZodForm } from '@core/hooks/useZodForm'
 import { createId } from '@core/id'
 import { type Survey, hasLockedQuestions } from '@core/surveys/survey'
 import { type SurveyDetails, surveyDetailsSchema } from '@core/surveys/survey.schema'
 
 import { Form, FormError, PageFrame, SubmitButton } from '@admin/components/ui'
-import { useApiAction, useDiscardGuard, useZodForm } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
+import { useDiscardGuard } from '@admin/hooks/useDiscardGuard'
 
 import { type PreviewPosition, SurveyPreview } from '../SurveyPreview'
 import { QuestionList } from './QuestionList'

@@ -3,11 +3,11 @@ import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { MEMBER_ROLES } from '@core/account/user'
+import { useSpecialtyOptions } from '@core/hooks/useSpecialtyOptions'
 import { LIMITS } from '@core/limits'
 import { SURVEY_LIMITS, type SurveyDetails } from '@core/surveys/survey.schema'
 
 import { Card, FormChips, FormNumberField, FormTextField } from '@admin/components/ui'
-import { useSpecialtyOptions } from '@admin/hooks'
 
 export function SurveySettings({ control }: { control: Control<SurveyDetails> }): ReactElement {
 	const { t } = useTranslation(['consoleSurveys', 'console'])

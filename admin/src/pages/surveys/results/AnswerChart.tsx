@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormat } from '@core/hooks/useFormat'
 import type { QuestionCounts } from '@core/surveys/answer-counts'
 import { describeScaleValue, getScaleValues } from '@core/surveys/answers'
 import type { ChoiceQuestion, ScaleQuestion } from '@core/surveys/survey.schema'
 
 import { Badge, ProgressBar } from '@admin/components/ui'
-import { useFormat } from '@admin/hooks'
 
 interface AnswerChartProps {
 	question: ChoiceQuestion | ScaleQuestion

@@ -6,7 +6,8 @@ import { Link, useNavigate } from 'react-router'
 import { type SurveyWithState, hasLockedQuestions } from '@core/surveys/survey'
 
 import { Button, getButtonClasses, requestConfirmation } from '@admin/components/ui'
-import { useApiAction, useConsoleServices } from '@admin/hooks'
+import { useApiAction } from '@admin/hooks/useApiAction'
+import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 import { downloadCsv } from '@admin/services/csv-file'
 
 import { buildResponseTable, fetchAllResponses } from './response-table'

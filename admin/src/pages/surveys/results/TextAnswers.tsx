@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { QueryView, Skeleton } from '@admin/components/ui'
-import { useApiQuery } from '@admin/hooks'
+import { useApiQuery } from '@admin/hooks/useApiQuery'
 
 interface TextAnswersProps {
 	surveyId: string

@@ -1,6 +1,0 @@
-export * from './shared'
-export { useApiAction } from './useApiAction'
-export { getApiQueryOptions, useApiQuery } from './useApiQuery'
-export { useConsoleServices } from './useConsoleServices'
-export { useDiscardGuard } from './useDiscardGuard'
-export { useUrlChoice } from './useUrlChoice'
