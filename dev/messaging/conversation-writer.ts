@@ -1,6 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore'
 
-import type { User } from '@core/account/user'
 import { deriveSharedKey } from '@core/crypto/shared-key'
 import { createId } from '@core/id'
 import {
@@ -17,11 +16,11 @@ import { refreshConversationSummary } from '@functions/messaging/conversation-su
 import { createGroup } from '@functions/messaging/groups'
 import { openConversation } from '@functions/messaging/open-conversation'
 import { publishKeyEpoch } from '@functions/messaging/publish-key-epoch'
-import type { RequestContext, ServerContext } from '@functions/platform/context'
-import { getRecord } from '@functions/platform/documents'
+import type { ServerContext } from '@functions/platform/context'
 
 import { webCryptoCipher } from '../fakes/web-crypto-cipher'
 import { storeUpload } from '../media/store-upload'
+import { getUser, loadRequestContext } from '../request-context'
 
 // These functions write encrypted conversations without a client, for seeds, tests and benchmarks.
 
@@ -45,18 +44,6 @@ export interface PlainMessage {
 	replyToId?: string
 }
 
-function getUser({ firestore }: ServerContext, userId: string): Promise<User> {
-	return getRecord<User>(firestore.doc(`users/${userId}`))
-}
-
-async function createCallerContext(
-	context: ServerContext,
-	userId: string
-): Promise<RequestContext> {
-	const caller = await getUser(context, userId)
-	return { ...context, caller, sessionNumber: caller.lastSessionNumber }
-}
-
 async function getSharedKey(
 	context: ServerContext,
 	creator: ConversationCreator,
@@ -74,7 +61,7 @@ export async function storePairConversation(
 	peerId: string,
 	whisperTtlSec: WhisperTtlSec | null = null
 ): Promise<KeyedConversation> {
-	const conversation = await openConversation(await createCallerContext(context, creator.id), {
+	const conversation = await openConversation(await loadRequestContext(context, creator.id), {
 		peerId,
 		whisperTtlSec
 	})
@@ -86,7 +73,7 @@ export async function storeGroup(
 	creator: ConversationCreator,
 	details: { title: string; userIds: string[]; conversationId?: string }
 ): Promise<KeyedConversation> {
-	const callerContext = await createCallerContext(context, creator.id)
+	const callerContext = await loadRequestContext(context, creator.id)
 	const conversation = await createGroup(callerContext, {
 		conversationId: createId(),
 		...details

@@ -4,8 +4,9 @@ import { saveAd } from '@functions/ads/edit-ads'
 import type { ServerContext } from '@functions/platform/context'
 
 import { storeUpload } from '../media/store-upload'
+import { loadRequestContext } from '../request-context'
 import { BOOK_BANNER, CLINIC_BANNER, STETHOSCOPE_BANNER } from './ads/ad-drawings'
-import { createModeratorContext } from './moderator-context'
+import { SEED_ACCOUNTS } from './seed-accounts'
 import { renderJpeg } from './seed-image'
 
 const CAMPAIGN_DAY_COUNT = 30
@@ -43,7 +44,7 @@ const SEED_ADS = [
 ] as const
 
 export async function seedAds(context: ServerContext): Promise<void> {
-	const moderatorContext = await createModeratorContext(context)
+	const moderatorContext = await loadRequestContext(context, SEED_ACCOUNTS.moderator.id)
 	const today = getSeoulDate(context.getTime())
 
 	await Promise.all(

@@ -4,11 +4,12 @@ import { addDays, getSeoulDate, getSeoulDayStart } from '@core/time/seoul-date'
 import { saveEvent } from '@functions/calendar/edit-events'
 import type { ServerContext } from '@functions/platform/context'
 
+import { loadRequestContext } from '../request-context'
 import { SEED_EVENTS } from './calendar/seed-events'
-import { createModeratorContext } from './moderator-context'
+import { SEED_ACCOUNTS } from './seed-accounts'
 
 export async function seedCalendar(context: ServerContext): Promise<void> {
-	const moderatorContext = await createModeratorContext(context)
+	const moderatorContext = await loadRequestContext(context, SEED_ACCOUNTS.moderator.id)
 	const today = getSeoulDate(context.getTime())
 
 	for (const [index, { dayOffset, hours, ...details }] of SEED_EVENTS.entries()) {

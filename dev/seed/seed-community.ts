@@ -12,6 +12,7 @@ import { createReport } from '@functions/moderation/create-report'
 import type { RequestContext, ServerContext } from '@functions/platform/context'
 import { findRecords } from '@functions/platform/documents'
 
+import { buildRequestContext } from '../request-context'
 import { ANONYMOUS_POSTS } from './community/anonymous-posts'
 import { CLUB_POSTS, SEED_CLUBS } from './community/clubs'
 import {
@@ -31,11 +32,10 @@ interface SeedContext extends ServerContext {
 	members: User[]
 }
 
-/** The context of a request that `userId` made at `time`. */
-function createRequestContext(context: SeedContext, userId: string, time: number): RequestContext {
+function buildMemberContext(context: SeedContext, userId: string, time: number): RequestContext {
 	const caller = context.members.find(member => member.id === userId)
 	if (!caller) throw new Error(`No seeded member has userId=${userId}`)
-	return { ...context, caller, sessionNumber: caller.lastSessionNumber, getTime: () => time }
+	return buildRequestContext(context, caller, time)
 }
 
 async function seedClub(
@@ -43,11 +43,11 @@ async function seedClub(
 	{ owner, members, ...club }: SeedClub
 ): Promise<void> {
 	const createdAt = context.getTime() - CLUB_AGE_MS
-	await createClub(createRequestContext(context, getSeedMemberId(owner), createdAt), club)
+	await createClub(buildMemberContext(context, getSeedMemberId(owner), createdAt), club)
 	await Promise.all(
 		members.map((member, index) =>
 			joinClub(
-				createRequestContext(
+				buildMemberContext(
 					context,
 					getSeedMemberId(member),
 					createdAt + (index + 1) * DAY_MS
@@ -70,11 +70,7 @@ async function seedReports(
 		.slice(0, report.reporterCount)
 	for (const [index, reporterId] of reporterIds.entries()) {
 		await createReport(
-			createRequestContext(
-				context,
-				reporterId,
-				contentTime + (index + 1) * EVENT_INTERVAL_MS
-			),
+			buildMemberContext(context, reporterId, contentTime + (index + 1) * EVENT_INTERVAL_MS),
 			{
 				target,
 				reason: report.reason,
@@ -89,7 +85,7 @@ async function seedComments(context: SeedContext, post: SeedPost, postTime: numb
 	for (const [index, comment] of (post.comments ?? []).entries()) {
 		const commentId = `comment-${index}`
 		const time = postTime + (index + 1) * EVENT_INTERVAL_MS
-		await createComment(createRequestContext(context, getSeedMemberId(comment.author), time), {
+		await createComment(buildMemberContext(context, getSeedMemberId(comment.author), time), {
 			postId: post.id,
 			commentId,
 			body: comment.body,

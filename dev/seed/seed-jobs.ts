@@ -1,4 +1,4 @@
-import { type User, createUserRecord } from '@core/account/user'
+import { createUserRecord } from '@core/account/user'
 import { getResumePath } from '@core/jobs/resume'
 import { DAY_MS } from '@core/time/durations'
 import { addDays, getSeoulDate } from '@core/time/seoul-date'
@@ -9,8 +9,8 @@ import { requestRecruiterRights } from '@functions/jobs/request-recruiter-rights
 import { inviteStaff } from '@functions/jobs/staff'
 import { submitApplication } from '@functions/jobs/submit-application'
 import type { RequestContext, ServerContext } from '@functions/platform/context'
-import { getRecord } from '@functions/platform/documents'
 
+import { loadRequestContext } from '../request-context'
 import { SEED_POSTINGS, type SeedApplication, type SeedPosting } from './jobs/seed-postings'
 import { SEED_RECRUITERS, STAFFED_HOSPITALS, type SeedHospital } from './jobs/seed-recruiters'
 import { buildSeedResume } from './jobs/seed-resume'
@@ -28,13 +28,9 @@ async function createPastRequest(
 	userId: string,
 	ageDays: number
 ): Promise<RequestContext> {
-	return {
-		...context,
-		caller: await getRecord<User>(context.firestore.doc(`users/${userId}`)),
-		sessionNumber: 0,
-		mailer: { sendMail: () => Promise.resolve() },
-		getTime: () => Math.round(context.getTime() - ageDays * DAY_MS)
-	}
+	const mailer = { sendMail: () => Promise.resolve() }
+	const time = Math.round(context.getTime() - ageDays * DAY_MS)
+	return loadRequestContext({ ...context, mailer }, userId, time)
 }
 
 async function seedStaff(context: ServerContext, hospital: SeedHospital): Promise<void> {

@@ -6,10 +6,11 @@ import type { ServerContext } from '@functions/platform/context'
 
 import { PUBLISHERS } from '../feeds/publishers'
 import { getLoopbackUrl } from '../ports'
-import { createModeratorContext } from './moderator-context'
+import { loadRequestContext } from '../request-context'
+import { SEED_ACCOUNTS } from './seed-accounts'
 
 export async function seedNews(context: ServerContext): Promise<void> {
-	const moderatorContext = await createModeratorContext(context)
+	const moderatorContext = await loadRequestContext(context, SEED_ACCOUNTS.moderator.id)
 	for (const { id, name } of PUBLISHERS) {
 		await saveNewsChannel(moderatorContext, {
 			channelId: id,

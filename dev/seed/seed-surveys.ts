@@ -1,17 +1,15 @@
-import type { User } from '@core/account/user'
-import type { Answer, Answers } from '@core/surveys/answers'
-import { omitBlankAnswers } from '@core/surveys/answers'
+import { type Answer, type Answers, omitBlankAnswers } from '@core/surveys/answers'
 import { isEligibleForSurvey } from '@core/surveys/survey'
 import type { Question } from '@core/surveys/survey.schema'
 import { DAY_MS, HOUR_MS } from '@core/time/durations'
 import { getSeoulDate } from '@core/time/seoul-date'
 
-import type { RequestContext, ServerContext } from '@functions/platform/context'
-import { getRecord } from '@functions/platform/documents'
+import type { ServerContext } from '@functions/platform/context'
 import { applyPointChange } from '@functions/points/apply-point-change'
 import { publishSurvey, saveSurvey } from '@functions/surveys/edit-surveys'
 import { submitSurveyResponse } from '@functions/surveys/submit-survey-response'
 
+import { loadRequestContext } from '../request-context'
 import { SEED_ACCOUNTS } from './seed-accounts'
 import { SEED_COLLEAGUES } from './seed-people'
 import { SEED_SURVEYS, type SeedSurvey } from './surveys/survey-definitions'
@@ -20,15 +18,6 @@ const SURGEON_ADJUSTMENTS = [
 	{ daysAgo: 88, delta: 300, reason: 'Thank you for testing Wardroom before launch' },
 	{ daysAgo: 86, delta: -100, reason: 'Correction: the testing reward is 200 P' }
 ]
-
-async function createRequestContext(
-	context: ServerContext,
-	userId: string,
-	time: number
-): Promise<RequestContext> {
-	const caller = await getRecord<User>(context.firestore.doc(`users/${userId}`))
-	return { ...context, caller, sessionNumber: 0, getTime: () => time }
-}
 
 function buildAnswers({ details, textAnswers = [] }: SeedSurvey, respondentIndex: number): Answers {
 	function buildAnswer(question: Question): Answer {
@@ -54,11 +43,7 @@ async function seedSurvey(context: ServerContext, survey: SeedSurvey): Promise<v
 		closingDate: getSeoulDate(openedAt + survey.durationDays * DAY_MS),
 		...survey.details
 	}
-	const moderatorContext = await createRequestContext(
-		context,
-		SEED_ACCOUNTS.moderator.id,
-		openedAt
-	)
+	const moderatorContext = await loadRequestContext(context, SEED_ACCOUNTS.moderator.id, openedAt)
 	await saveSurvey(moderatorContext, { surveyId, details })
 	if (survey.isDraft) return
 	await publishSurvey(moderatorContext, { surveyId })
@@ -66,7 +51,7 @@ async function seedSurvey(context: ServerContext, survey: SeedSurvey): Promise<v
 	const userIds = SEED_COLLEAGUES.map(({ account }) => account.id)
 	if (survey.isAnsweredBySurgeon) userIds.push(SEED_ACCOUNTS.surgeon.id)
 	const memberContexts = await Promise.all(
-		userIds.map(userId => createRequestContext(context, userId, openedAt + HOUR_MS))
+		userIds.map(userId => loadRequestContext(context, userId, openedAt + HOUR_MS))
 	)
 	const respondentContexts = memberContexts.filter(({ caller }) =>
 		isEligibleForSurvey(details, caller)
