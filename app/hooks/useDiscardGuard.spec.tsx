@@ -1,10 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { ScreenHeader } from '@/components/layout'
 import { Button } from '@/components/ui'
 
+import { pressButton } from '@tests/support/press'
 import { renderUi } from '@tests/support/render-ui'
 
 import { useDiscardGuard } from './useDiscardGuard'
@@ -31,7 +32,7 @@ async function pressInEditor(...buttonNames) {
 			</Stack.Navigator>
 		</NavigationContainer>
 	)
-	for (const name of buttonNames) fireEvent.press(await screen.findByRole('button', { name }))
+	for (const name of buttonNames) await pressButton(name)
 }
 
 it('stays when the user keeps editing', async () => {

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui'
 import { useAppearanceStore } from '@/store/appearance.store'
 
 import { createMemoryKeyValueStore } from '@dev/fakes/memory-key-value-store'
+import { pressButton } from '@tests/support/press'
 import { renderUi } from '@tests/support/render-ui'
 
 it('keeps the chosen language after a restart', async () => {
@@ -35,7 +36,7 @@ it('mounts the app again when the user retries after a render error', async () =
 	await renderUi(<FailingButton />)
 
 	fireEvent.press(screen.getByRole('button', { name: 'Open' }))
-	fireEvent.press(await screen.findByRole('button', { name: 'Try again' }))
+	await pressButton('Try again')
 
 	expect(await screen.findByRole('button', { name: 'Open' })).toBeOnTheScreen()
 	errorLog.mockRestore()

@@ -43,7 +43,7 @@ describe('the calendar', () => {
 			description: 'Bring a question.'
 		})
 		registerCleanup(() => moderator.callApi('deleteEvent', { eventId: talk.id }))
-		fireEvent.press(await app.findByRole('tab', { name: 'Calendar' }))
+		await app.pressControl('tab', 'Calendar')
 		await app.findByText(talk.title)
 	})
 
@@ -67,7 +67,7 @@ describe('the calendar', () => {
 		app.device.network.setAirplaneMode(true)
 		await app.restart()
 
-		fireEvent.press(await app.findByRole('tab', { name: 'Calendar' }))
+		await app.pressControl('tab', 'Calendar')
 		fireEvent.press(await app.findByText(talk.title))
 
 		expect(await app.findByText('Bring a question.')).toBeOnTheScreen()

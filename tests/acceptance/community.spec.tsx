@@ -26,7 +26,7 @@ beforeEach(async () => {
 })
 
 async function openBoard(app, boardName = BOARD_NAME) {
-	fireEvent.press(await app.findByRole('tab', { name: 'Community' }))
+	await app.pressControl('tab', 'Community')
 	fireEvent.press(await app.findByText(boardName))
 	await app.findByRole('radio', { name: 'Newest' })
 	return app

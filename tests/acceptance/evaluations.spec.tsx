@@ -26,7 +26,7 @@ beforeEach(async () => {
 		rows.map(row => ({ ...row, specialty: SPECIALTY }))
 	)
 	app = await renderApp(await createVerifiedDoctor(context, { specialty: SPECIALTY }))
-	fireEvent.press(await app.findByRole('tab', { name: 'More' }))
+	await app.pressControl('tab', 'More')
 	await app.pressButton('Evaluations')
 })
 

@@ -26,7 +26,7 @@ beforeEach(async () => {
 })
 
 async function openJobsTab(app) {
-	fireEvent.press(await app.findByRole('tab', { name: 'Jobs' }))
+	await app.pressControl('tab', 'Jobs')
 }
 
 async function renderJobsList() {
@@ -57,7 +57,7 @@ describe('the jobs list', () => {
 		const app = await renderJobsList()
 
 		await app.pressButton('Region')
-		fireEvent.press(await app.findByRole('radio', { name: 'Busan' }))
+		await app.pressControl('radio', 'Busan')
 
 		await app.findByRole('button', { name: 'Clear Busan' })
 		expect(await app.findByText(busanPosting.title)).toBeOnTheScreen()

@@ -5,17 +5,17 @@ import { getPairConversationId } from '@core/messaging/conversation'
 import { MessageItem } from '@/components/screens/conversation/message/MessageItem'
 import { listRecords } from '@functions/platform/documents'
 
-import { createVerifiedDoctor, replaceDevice, signInAgain } from '@tests/support/accounts'
 import {
 	createDoctors,
-	createStoredGroup,
-	listStoredMessages,
+	createVerifiedDoctor,
+	replaceDevice,
+	signInAgain,
 	storeBlock
-} from '@tests/support/messaging'
+} from '@tests/support/accounts'
+import { createStoredGroup, listStoredMessages } from '@tests/support/messaging'
 import {
 	createColleagues,
 	openMessageOptions,
-	pressControl,
 	sendText,
 	waitForTextRemoval
 } from '@tests/support/messaging-ui'
@@ -48,7 +48,7 @@ async function searchDirectory(app, affiliation) {
 }
 
 async function sendShooter(app, affiliation, recipients) {
-	await pressControl(app, 'New shooter')
+	await app.pressButton('New shooter')
 	await searchDirectory(app, affiliation)
 	await waitFor(() =>
 		expect(app.getAllByRole('checkbox', { name: new RegExp(affiliation) }).length).toBe(
@@ -63,7 +63,7 @@ async function sendShooter(app, affiliation, recipients) {
 async function openColleagueConversation() {
 	const colleagues = await createColleagues()
 	const app = await renderApp(colleagues.seoyeon)
-	await pressControl(app, /Park Jiho/)
+	await app.pressButton(/Park Jiho/)
 	await app.findByText('1 unread')
 	await app.findByText('Good morning')
 	return { ...colleagues, app }
@@ -80,11 +80,11 @@ describe('direct messages', () => {
 		const recipientApp = await renderApp(recipient)
 		await recipientApp.findByText('No conversations yet — start one')
 
-		await pressControl(senderApp, 'New chat')
+		await senderApp.pressButton('New chat')
 		await searchDirectory(senderApp, affiliation)
-		await pressControl(senderApp, new RegExp(affiliation))
+		await senderApp.pressButton(new RegExp(affiliation))
 		await sendText(senderApp, 'hello')
-		await pressControl(recipientApp, /Kim Seoyeon/)
+		await recipientApp.pressButton(/Kim Seoyeon/)
 
 		expect(await recipientApp.findByText('hello')).toBeOnTheScreen()
 		const messages = await listStoredMessages(
@@ -139,7 +139,7 @@ describe('direct messages', () => {
 		const { app, context, conversationId, jiho } = await openColleagueConversation()
 		const [original] = await listStoredMessages(context, conversationId)
 		await openMessageOptions(app, 'Good morning')
-		await pressControl(app, 'Reply')
+		await app.pressButton('Reply')
 		await app.findByRole('button', { name: 'Cancel reply' })
 		await sendText(app, 'And to you')
 		await app.findByLabelText('Sent')
@@ -154,12 +154,12 @@ describe('direct messages', () => {
 	it('asks before sending to a verified contact whose key has changed', async () => {
 		const { app, jiho } = await openColleagueConversation()
 		for (const name of ['More options', 'Safety number', 'Mark as verified', 'Back'])
-			await pressControl(app, name)
+			await app.pressButton(name)
 		await replaceDevice(jiho)
 		await app.findByText('Your safety number with Park Jiho has changed')
 
 		await sendText(app, 'New phone?')
-		await pressControl(app, 'Send anyway')
+		await app.pressButton('Send anyway')
 
 		expect(await app.findByLabelText('Sent')).toBeOnTheScreen()
 	})
@@ -184,8 +184,8 @@ describe('starting the app', () => {
 		await device.signIn(await signInAgain(seoyeon), { hasDeviceKey: false })
 		const app = renderAppOnDevice(device)
 
-		await pressControl(app, 'Use this device')
-		await pressControl(app, /Park Jiho/)
+		await app.pressButton('Use this device')
+		await app.pressButton(/Park Jiho/)
 
 		expect(
 			await app.findByText('Earlier messages are unavailable on this device')
@@ -201,7 +201,7 @@ describe('starting the app', () => {
 		)
 		const app = renderAppOnDevice(device)
 
-		await pressControl(app, 'Try again')
+		await app.pressButton('Try again')
 
 		expect(await app.findByText('Good morning')).toBeOnTheScreen()
 		expect((await seoyeon.readUser()).keyVersion).toBe(1)
@@ -263,7 +263,7 @@ describe('groups', () => {
 		const { conversationId, storeMessage } = await createStoredGroup([creator, member])
 		await storeMessage(creator, 'Handover at 8')
 		const app = await renderApp(member)
-		await pressControl(app, /Night duty/)
+		await app.pressButton(/Night duty/)
 		await app.findByText('Kim Seoyeon created the group')
 
 		await creator.callApi('removeGroupMember', { conversationId, userId: member.id })

@@ -27,7 +27,7 @@ async function createChannelWithArticle(moderator, title, url) {
 }
 
 async function openNews() {
-	fireEvent.press(await app.findByRole('tab', { name: 'More' }))
+	await app.pressControl('tab', 'More')
 	await app.pressButton('News')
 	return app.findByText('Night float')
 }
@@ -49,7 +49,7 @@ describe('news', () => {
 		await openNews()
 		expect(app.getByText('Fee schedule')).toBeOnTheScreen()
 
-		fireEvent.press(await app.findByRole('radio', { name: channelName }))
+		await app.pressControl('radio', channelName)
 
 		await app.findByText('Night float')
 		expect(app.queryByText('Fee schedule')).toBeNull()

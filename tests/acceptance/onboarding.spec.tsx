@@ -115,7 +115,7 @@ describe('registration', () => {
 		)
 		await applicantApp.findByText(PENDING_TITLE)
 
-		fireEvent.press(await moderatorApp.findByRole('tab', { name: 'More' }))
+		await moderatorApp.pressControl('tab', 'More')
 		fireEvent.press(await moderatorApp.findByText('Moderation'))
 		fireEvent.press(await moderatorApp.findByText('Credentials'))
 		fireEvent.press(await moderatorApp.findByText(applicant.name))

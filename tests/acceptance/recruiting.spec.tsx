@@ -30,7 +30,7 @@ describe('the recruiter dashboard', () => {
 		const posting = await createJobPosting(staff)
 		await createApplication(doctor, posting)
 		const doctorApp = await renderApp(doctor)
-		fireEvent.press(await doctorApp.findByRole('tab', { name: 'Jobs' }))
+		await doctorApp.pressControl('tab', 'Jobs')
 		await doctorApp.pressButton('My applications')
 		await doctorApp.findByText('Submitted')
 		const staffApp = await renderApp(staff)
@@ -38,7 +38,7 @@ describe('the recruiter dashboard', () => {
 		fireEvent.press(await staffApp.findByText(posting.title))
 		fireEvent.press(await staffApp.findByText(doctor.name))
 		await staffApp.pressButton('Change status')
-		fireEvent.press(await staffApp.findByRole('radio', { name: 'Interview' }))
+		await staffApp.pressControl('radio', 'Interview')
 		fireEvent.changeText(staffApp.getByLabelText('Note to the applicant'), 'Thursday at 17:30')
 		await staffApp.pressButton('Update and notify')
 
@@ -104,7 +104,7 @@ describe('recruiter rights', () => {
 		context.setTime(0)
 		await createRecruiterRequest(doctor)
 
-		fireEvent.press(await moderatorApp.findByRole('tab', { name: 'More' }))
+		await moderatorApp.pressControl('tab', 'More')
 		await moderatorApp.pressButton(/Moderation/)
 		await moderatorApp.pressButton(/Recruiter requests/)
 		await moderatorApp.findByText(doctor.name)

@@ -7,7 +7,7 @@ import { deleteAccount } from '@functions/deletion/delete-account'
 import { FAKE_PASSCODE_KEY } from '@dev/fakes/fake-device-authenticator'
 import { createPendingDoctor, createVerifiedDoctor, signInAgain } from '@tests/support/accounts'
 import { setAppState } from '@tests/support/app-state'
-import { createColleagues, pressControl, sendText } from '@tests/support/messaging-ui'
+import { createColleagues, sendText } from '@tests/support/messaging-ui'
 import { renderApp, renderAppOnDevice } from '@tests/support/render-app'
 import { createSharedServerContext } from '@tests/support/server-context'
 import { createSignedInDevice } from '@tests/support/test-device'
@@ -18,8 +18,8 @@ function createDoctor(overrides = {}) {
 }
 
 async function openMoreEntry(app, name) {
-	await pressControl(app, 'More', 'tab')
-	await pressControl(app, name)
+	await app.pressControl('tab', 'More')
+	await app.pressButton(name)
 }
 
 describe('settings', () => {
@@ -28,7 +28,7 @@ describe('settings', () => {
 		await openMoreEntry(app, 'Profile')
 
 		fireEvent.changeText(await app.findByLabelText('Affiliation'), 'Daon Hospital')
-		await pressControl(app, 'Save')
+		await app.pressButton('Save')
 
 		expect(await app.findByText('Internal Medicine · Daon Hospital')).toBeOnTheScreen()
 	})
@@ -69,7 +69,7 @@ describe('signing out', () => {
 		app.device.network.setAirplaneMode(true)
 		await sendText(app, 'On my way')
 		await app.findByText('Sending')
-		await pressControl(app, 'Back')
+		await app.pressButton('Back')
 
 		await openMoreEntry(app, 'Sign out')
 
@@ -81,7 +81,7 @@ describe('signing out', () => {
 		await app.findByText('Good morning')
 		await openMoreEntry(app, 'Sign out')
 		await app.findByText('Sign out?')
-		await pressControl(app, 'Sign out')
+		await app.pressButton('Sign out')
 		await app.findByText('Welcome')
 
 		await app.device.signIn(await createDoctor({ name: 'Han Yuna' }))
@@ -100,7 +100,7 @@ describe('the app lock', () => {
 		const { keyValueStore } = device.dependencies
 		await keyValueStore.setItem(FAKE_PASSCODE_KEY, 'accept')
 		const app = await renderAppOnDevice(device)
-		await pressControl(app, 'Turn on')
+		await app.pressButton('Turn on')
 		await waitUntil(async () =>
 			(await keyValueStore.getAllKeys()).some(key => key.endsWith('isAppLockEnabled'))
 		)
@@ -132,7 +132,7 @@ describe('the app lock', () => {
 		expect(app.queryByRole('tab', { name: 'Messages' })).toBeNull()
 
 		await app.device.dependencies.keyValueStore.setItem(FAKE_PASSCODE_KEY, 'accept')
-		await pressControl(app, 'Unlock')
+		await app.pressButton('Unlock')
 
 		expect(await app.findByRole('tab', { name: 'Messages' })).toBeOnTheScreen()
 	})
@@ -153,10 +153,10 @@ describe('account deletion', () => {
 		const applicant = await createPendingDoctor(createSharedServerContext())
 		const app = await renderApp(applicant)
 
-		await pressControl(app, 'Delete account')
-		await pressControl(app, 'Delete my account')
+		await app.pressButton('Delete account')
+		await app.pressButton('Delete my account')
 		await app.findByText('Delete your account?')
-		await pressControl(app, 'Delete my account')
+		await app.pressButton('Delete my account')
 
 		await app.findByText('Welcome')
 		expect(await applicant.readUser()).toMatchObject({ accountStatus: 'deleting' })
@@ -167,7 +167,7 @@ describe('account deletion', () => {
 		await doctor.callApi('requestDeletion', { shouldEraseContent: false })
 		const app = await renderApp(await signInAgain(doctor))
 
-		await pressControl(app, 'Cancel deletion')
+		await app.pressButton('Cancel deletion')
 
 		expect(await app.findByRole('tab', { name: 'Messages' })).toBeOnTheScreen()
 	})

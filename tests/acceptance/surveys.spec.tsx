@@ -31,13 +31,13 @@ beforeEach(async () => {
 })
 
 async function openSurvey() {
-	fireEvent.press(await app.findByRole('tab', { name: 'More' }))
+	await app.pressControl('tab', 'More')
 	await app.pressButton('Surveys')
 	fireEvent.press(await app.findByText(title))
 }
 
 async function answerQuestions() {
-	fireEvent.press(await app.findByRole('radio', { name: '1 to 4' }))
+	await app.pressControl('radio', '1 to 4')
 	await app.pressButton('Next')
 	fireEvent.press(app.getByRole('checkbox', { name: 'Coffee' }))
 	fireEvent.press(app.getByRole('checkbox', { name: 'Sleep' }))

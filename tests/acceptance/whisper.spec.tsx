@@ -9,7 +9,6 @@ import { listStoredMessages } from '@tests/support/messaging'
 import {
 	createColleagues,
 	openMessageOptions,
-	pressControl,
 	sendText,
 	waitForTextRemoval
 } from '@tests/support/messaging-ui'
@@ -21,7 +20,7 @@ const SECRET = 'Between us only'
 async function openWhisperConversation(whisperTtlSec = 10) {
 	const colleagues = await createColleagues({ whisperTtlSec, firstText: SECRET })
 	const app = await renderApp(colleagues.seoyeon)
-	await pressControl(app, /Park Jiho/)
+	await app.pressButton(/Park Jiho/)
 	await app.findByText('Tap to open')
 	return { ...colleagues, app }
 }
@@ -48,12 +47,12 @@ describe('whisper', () => {
 		} = await openWhisperConversation()
 		const recipientApp = await renderApp(jiho)
 		await sendText(senderApp, 'The post is still open', 'Whisper')
-		await pressControl(recipientApp, /Kim Seoyeon/)
+		await recipientApp.pressButton(/Kim Seoyeon/)
 		await recipientApp.findByText('Tap to open')
 		expect(recipientApp.queryByText('The post is still open')).toBeNull()
 
 		const openedAt = Date.now()
-		await pressControl(recipientApp, /Tap to open/)
+		await recipientApp.pressButton(/Tap to open/)
 		await Promise.all([
 			recipientApp.findByText('The post is still open'),
 			senderApp.findByRole('timer'),
@@ -74,12 +73,12 @@ describe('whisper', () => {
 	it('is neither rendered nor stored after the app is killed during the countdown and restarts offline', async () => {
 		const { app, context, conversationId, seoyeon } = await openWhisperConversation()
 		const [{ ciphertext }] = await listStoredMessages(context, conversationId)
-		await pressControl(app, /Tap to open/)
+		await app.pressButton(/Tap to open/)
 		await app.findByText(SECRET)
 
 		app.device.network.setAirplaneMode(true)
 		await app.restart()
-		await pressControl(app, /Park Jiho/)
+		await app.pressButton(/Park Jiho/)
 
 		expect(
 			await app.findByText('Messages will appear when you are back online.')
@@ -113,7 +112,7 @@ describe('whisper', () => {
 
 	it('offers no copy and no reply', async () => {
 		const { app } = await openWhisperConversation(3600)
-		await pressControl(app, /Tap to open/)
+		await app.pressButton(/Tap to open/)
 
 		await openMessageOptions(app, SECRET)
 

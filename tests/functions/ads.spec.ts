@@ -4,6 +4,7 @@ import { listRecords } from '@functions/platform/documents'
 import { createModerator } from '@tests/support/accounts'
 import { publishAd } from '@tests/support/ads'
 import { createServerContext } from '@tests/support/server-context'
+import { readAuditEntries } from '@tests/support/stored-documents'
 
 let context
 let moderator
@@ -71,9 +72,7 @@ describe('deleteAd', () => {
 	it('is audited, as is the save', async () => {
 		await moderator.callApi('deleteAd', { adId: (await publishAd(moderator)).id })
 
-		const entries = await listRecords(
-			context.firestore.collection('auditLogs').orderBy('action')
-		)
+		const entries = await readAuditEntries(context)
 
 		expect(entries.map(entry => entry.action)).toEqual(['deleteAd', 'saveAd'])
 	})

@@ -6,6 +6,7 @@ import { listRecords } from '@functions/platform/documents'
 import { createModerator } from '@tests/support/accounts'
 import { publishEvent, readEventCounts } from '@tests/support/calendar'
 import { createServerContext } from '@tests/support/server-context'
+import { readAuditEntries } from '@tests/support/stored-documents'
 
 const MARCH_FIRST = Date.parse('2027-03-01T08:00:00+09:00')
 const POSTING = {
@@ -103,9 +104,7 @@ describe('deleteEvent', () => {
 
 		await moderator.callApi('deleteEvent', { eventId })
 
-		expect(
-			await listRecords(context.firestore.collection('auditLogs').orderBy('action'))
-		).toMatchObject([
+		expect(await readAuditEntries(context)).toMatchObject([
 			{ action: 'deleteEvent', targetId: eventId },
 			{ action: 'saveEvent', targetId: eventId }
 		])

@@ -3,6 +3,7 @@ import { getSpecialtyAverage } from '@core/evaluations/evaluation-year'
 import { createModerator } from '@tests/support/accounts'
 import { buildEvaluationRow, importRows } from '@tests/support/evaluations'
 import { createServerContext } from '@tests/support/server-context'
+import { readAuditEntries } from '@tests/support/stored-documents'
 
 let context
 let moderator
@@ -71,8 +72,8 @@ describe('importEvaluations', () => {
 		await importRows(moderator, [{ hospitalName: 'A' }], 'file')
 		await importRows(moderator, [{ hospitalName: 'B' }], 'file')
 
-		const { docs } = await context.firestore.collection('auditLogs').get()
-		expect(docs.map(snapshot => snapshot.get('action'))).toEqual(['importEvaluations'])
+		const entries = await readAuditEntries(context)
+		expect(entries.map(entry => entry.action)).toEqual(['importEvaluations'])
 	})
 })
 

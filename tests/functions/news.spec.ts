@@ -7,6 +7,7 @@ import { listRecords } from '@functions/platform/documents'
 import { createModerator } from '@tests/support/accounts'
 import { buildRss, createNewsChannel } from '@tests/support/news'
 import { createServerContext } from '@tests/support/server-context'
+import { readAuditEntries } from '@tests/support/stored-documents'
 
 const NOW = Date.parse('2027-01-09T00:00:00Z')
 
@@ -182,9 +183,7 @@ describe('news channels', () => {
 		await moderator.callApi('importNewsChannel', { channelId })
 		await moderator.callApi('deleteNewsChannel', { channelId })
 
-		const entries = await listRecords(
-			context.firestore.collection('auditLogs').orderBy('action')
-		)
+		const entries = await readAuditEntries(context)
 
 		expect(entries.map(entry => entry.action)).toEqual([
 			'deleteNewsChannel',

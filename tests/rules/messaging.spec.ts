@@ -16,13 +16,8 @@ import { getKeyReference, getMemberPath } from '@core/messaging/conversation'
 import { MAX_CIPHERTEXT_LENGTH } from '@core/messaging/envelope'
 import { buildMessageFields, getMessagePath } from '@core/messaging/message'
 
-import { replaceDevice } from '@tests/support/accounts'
-import {
-	createDoctors,
-	createStoredGroup,
-	createStoredPair,
-	storeBlock
-} from '@tests/support/messaging'
+import { createDoctors, replaceDevice, storeBlock } from '@tests/support/accounts'
+import { createStoredGroup, createStoredPair } from '@tests/support/messaging'
 import { buildApiOnlyCases, describeRules } from '@tests/support/rules/describe-rules'
 import { OWNING_MEMBERS } from '@tests/support/rules/rules-callers'
 import { connectRulesClient, createRulesContext } from '@tests/support/rules/rules-project'

@@ -5,6 +5,7 @@ import { encodeBase64 } from 'tweetnacl-util'
 import { type MemberRole, type User, createUserRecord } from '@core/account/user'
 import type { CallApi } from '@core/api/api-client'
 import type { Credential, CredentialSummary } from '@core/credentials/credential'
+import { getUserBlockPath } from '@core/directory/user-block'
 import { createId } from '@core/id'
 
 import type { DeviceKeyPair } from '@/services/account/device-key.service'
@@ -192,6 +193,26 @@ export const createStaff = defineFixture({
 })
 /** Not a member. For one who is, pass `isModerator` to `createVerifiedDoctor`. */
 export const createModerator = defineFixture({ isModerator: true })
+
+const DOCTOR_NAMES = ['Kim Seoyeon', 'Park Jiho', 'Lee Hana', 'Choi Doyun']
+
+export function createDoctors(context: ServerContext, count: number) {
+	return Promise.all(
+		Array.from({ length: count }, (_, index) =>
+			createVerifiedDoctor(context, { name: DOCTOR_NAMES[index] ?? `Doctor ${index}` })
+		)
+	)
+}
+
+export function storeBlock({ context, id }: TestAccount, blockedAccount: TestAccount) {
+	return context.firestore
+		.doc(getUserBlockPath(id, blockedAccount.id))
+		.set({ createdAt: context.getTime() })
+}
+
+export async function readProfile({ context, id }: TestAccount) {
+	return (await context.firestore.doc(`profiles/${id}`).get()).data()
+}
 
 /** Returns the account's next sign-in, whose token carries its current claims. */
 export async function signInAgain({ context, id, keyPair, readUser }: TestAccount) {

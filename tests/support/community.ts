@@ -1,10 +1,9 @@
 import { getFieldBoardId } from '@core/community/board'
-import { getUserBlockPath } from '@core/directory/user-block'
 import { createId } from '@core/id'
 
 import type { ServerContext } from '@functions/platform/context'
 
-import { type TestAccount, createVerifiedDoctor } from './accounts'
+import { type TestAccount, createDoctors, createVerifiedDoctor } from './accounts'
 import { createServerContext } from './server-context'
 
 /** The field board of `createVerifiedDoctor`'s default specialty. */
@@ -18,10 +17,6 @@ export async function createCommunity() {
 		createVerifiedDoctor(context, { name: 'Do Yeonwoo' })
 	])
 	return { context, author, reader }
-}
-
-export function createDoctors(context: ServerContext, count: number) {
-	return Promise.all(Array.from({ length: count }, () => createVerifiedDoctor(context)))
 }
 
 /** Resolves to the id of a named post on `FIELD_BOARD_ID`, unless `overrides` says otherwise. */
@@ -105,8 +100,4 @@ export async function getFirstOpenCaseId(moderator: TestAccount) {
 	return (await moderator.callApi('listReportCases', { status: 'open' })).items[0].id
 }
 
-export function blockMember({ context, id }: TestAccount, blockedAccount: TestAccount) {
-	return context.firestore
-		.doc(getUserBlockPath(id, blockedAccount.id))
-		.set({ createdAt: context.getTime() })
-}
+export { createDoctors, storeBlock as blockMember } from './accounts'

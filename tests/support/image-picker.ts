@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { ImageManipulator } from 'expo-image-manipulator'
 
 import { registerCleanup } from './cleanup'
+import { pressButton } from './press'
 import { createPickedImage } from './uploads'
 
 export const PICKER_FILE_URI = 'file:///cache/ImagePicker/original.jpg'
@@ -49,8 +50,8 @@ export function stubSystemPicker({ isGranted = true } = {}) {
 /** Goes from the open "Add a photo" sheet through the editor, without editing. */
 export async function pickLibraryImage() {
 	stubSystemPicker()
-	fireEvent.press(await screen.findByRole('button', { name: 'Choose from library' }))
-	fireEvent.press(await screen.findByRole('button', { name: 'Next' }))
-	fireEvent.press(await screen.findByRole('button', { name: 'Use photo' }))
+	await pressButton('Choose from library')
+	await pressButton('Next')
+	await pressButton('Use photo')
 	await waitFor(() => expect(screen.queryAllByText('Use photo').length).toBe(0))
 }

@@ -1,6 +1,7 @@
 import { fireEvent, waitFor } from '@testing-library/react-native'
 
-import { createDoctors, createStoredPair } from './messaging'
+import { createDoctors } from './accounts'
+import { createStoredPair } from './messaging'
 import type { TestApp } from './render-app'
 import { createSharedServerContext } from './server-context'
 
@@ -13,17 +14,13 @@ export async function createColleagues({ whisperTtlSec = null, firstText = 'Good
 	return { ...stored, context, seoyeon, jiho }
 }
 
-export async function pressControl(app: TestApp, name: string | RegExp, role = 'button') {
-	fireEvent.press(await app.findByRole(role, { name, disabled: false, busy: false }))
-}
-
 export async function sendText(
 	app: TestApp,
 	text: string,
 	placeholder: string | RegExp = 'Message'
 ) {
 	fireEvent.changeText(await app.findByPlaceholderText(placeholder), text)
-	await pressControl(app, 'Send')
+	await app.pressButton('Send')
 }
 
 /** Uses the screen reader's equivalent of a long press. */

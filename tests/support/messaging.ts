@@ -1,4 +1,3 @@
-import { getUserBlockPath } from '@core/directory/user-block'
 import { createId } from '@core/id'
 import { getConversationPath } from '@core/messaging/conversation'
 import { isEncryptedMessage, toMessage } from '@core/messaging/message'
@@ -31,12 +30,6 @@ export function createDoctors(context, count: number) {
 			createVerifiedDoctor(context, { name: DOCTOR_NAMES[index] ?? `Doctor ${index}` })
 		)
 	)
-}
-
-export function storeBlock(blocker: TestAccount, blocked: TestAccount) {
-	return blocker.context.firestore
-		.doc(getUserBlockPath(blocker.id, blocked.id))
-		.set({ createdAt: 1 })
 }
 
 export function readConversation({ firestore }, conversationId: string) {

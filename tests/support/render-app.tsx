@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
+import { act, render, screen, within } from '@testing-library/react-native'
 import { View } from 'react-native'
 import { create } from 'zustand'
 
@@ -6,6 +6,8 @@ import { createId } from '@core/id'
 
 import { App } from '@/App'
 import type { AppDependencies } from '@/libs/dependencies'
+
+import { pressButton, pressControl } from './press'
 
 // Loading the screens takes seconds, which must not count against a query's timeout.
 import '@/navigation/AppNavigator'
@@ -61,12 +63,15 @@ export function renderAppOnDevice(device: TestDevice) {
 	startApp()
 	const queries = within(screen.getByTestId(appId))
 
-	/** Waits until the button can be pressed. */
-	async function pressButton(name: string | RegExp) {
-		fireEvent.press(await queries.findByRole('button', { name, busy: false, disabled: false }))
+	return {
+		...queries,
+		device,
+		pressButton: (name: string | RegExp) => pressButton(name, queries),
+		pressControl: (role: string, name: string | RegExp) => pressControl(role, name, queries),
+		start: startApp,
+		stop: stopApp,
+		restart: restartApp
 	}
-
-	return { ...queries, device, pressButton, start: startApp, stop: stopApp, restart: restartApp }
 }
 
 /** Renders the app on a new device where `account` is signed in and has its device key. */

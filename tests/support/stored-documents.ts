@@ -1,5 +1,8 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore'
 
+import type { ServerContext } from '@functions/platform/context'
+import { listRecords } from '@functions/platform/documents'
+
 /** Reads every document under `parent`, by path. Too slow for the shared project as a whole. */
 export async function readAllDocuments(
 	parent: Firestore | DocumentReference
@@ -18,4 +21,9 @@ export async function readAllDocuments(
 		})
 	)
 	return Object.assign({}, ...subtrees)
+}
+
+/** Sorted by action, since entries that a test writes can share a time. */
+export function readAuditEntries({ firestore }: ServerContext) {
+	return listRecords(firestore.collection('auditLogs').orderBy('action'))
 }

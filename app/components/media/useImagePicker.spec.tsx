@@ -10,6 +10,7 @@ import {
 	pickLibraryImage,
 	stubSystemPicker
 } from '@tests/support/image-picker'
+import { pressButton } from '@tests/support/press'
 import { renderUi } from '@tests/support/render-ui'
 
 import { useImagePicker } from './useImagePicker'
@@ -22,10 +23,6 @@ function PhotoField(options) {
 			{imagePicker}
 		</>
 	)
-}
-
-async function pressButton(name) {
-	fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 async function openPickerSheet(purpose = 'post') {

@@ -5,13 +5,10 @@ import { Modal } from 'react-native'
 
 import { useToast } from '@/hooks/useToast'
 
+import { pressButton } from '@tests/support/press'
 import { renderUi } from '@tests/support/render-ui'
 
 import { ActionSheet, AppCover, Button, PickerField, Sheet, Text } from '.'
-
-async function pressButton(name) {
-	fireEvent.press(await screen.findByRole('button', { name }))
-}
 
 it('runs an action only after its sheet is gone', async () => {
 	const modalCounts = []

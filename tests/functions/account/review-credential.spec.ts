@@ -9,6 +9,7 @@ import {
 } from '@tests/support/accounts'
 import { submitCredential } from '@tests/support/credentials'
 import { createServerContext } from '@tests/support/server-context'
+import { readAuditEntries } from '@tests/support/stored-documents'
 
 const REASON = 'The photo is blurred.'
 
@@ -167,7 +168,7 @@ describe.each(['approveCredential', 'rejectCredential'])('a decision by %s', ope
 		await moderator.callApi(operation, { credentialId, reason: REASON })
 		await moderator.callApi(operation, { credentialId, reason: REASON })
 
-		expect(await listDocuments('auditLogs')).toMatchObject([
+		expect(await readAuditEntries(context)).toMatchObject([
 			{ action: operation, moderatorId: moderator.id, targetId: credentialId }
 		])
 		expect(context.sentMails).toMatchObject([{ to: applicant.email }])
@@ -189,5 +190,5 @@ it('lets only one of two simultaneous moderators decide', async () => {
 	expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
 		{ reason: { code: 'credential-already-decided' } }
 	])
-	expect(await listDocuments('auditLogs')).toHaveLength(1)
+	expect(await readAuditEntries(context)).toHaveLength(1)
 })

@@ -1,13 +1,9 @@
-import { createModerator, createVerifiedDoctor } from '@tests/support/accounts'
+import { createModerator, createVerifiedDoctor, readProfile } from '@tests/support/accounts'
 import { getFirstOpenCaseId } from '@tests/support/community'
 import { createServerContext } from '@tests/support/server-context'
 import { createStoredUpload } from '@tests/support/uploads'
 
 const DETAILS = { affiliation: 'Daon Hospital', biography: 'Hepatology', photoPath: null }
-
-async function readProfile({ context, id }) {
-	return (await context.firestore.doc(`profiles/${id}`).get()).data()
-}
 
 async function createDoctorWithPhoto() {
 	const doctor = await createVerifiedDoctor(createServerContext())

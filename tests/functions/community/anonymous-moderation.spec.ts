@@ -11,7 +11,7 @@ import {
 	listPostIds,
 	reportPost
 } from '@tests/support/community'
-import { readAllDocuments } from '@tests/support/stored-documents'
+import { readAllDocuments, readAuditEntries } from '@tests/support/stored-documents'
 
 const REASON = "It gives a colleague's home address."
 
@@ -28,10 +28,6 @@ async function createAnonymousCase({ isReportedByModerator = false } = {}) {
 		postId,
 		caseId: await getFirstOpenCaseId(moderator)
 	}
-}
-
-async function listAuditEntries({ firestore }) {
-	return (await firestore.collection('auditLogs').get()).docs.map(entry => entry.data())
 }
 
 it('anonymity: a case names no author until one is resolved', async () => {
@@ -52,7 +48,7 @@ describe('resolveAuthor', () => {
 		const resolvedAuthor = await moderator.callApi('resolveAuthor', { caseId, reason: REASON })
 
 		expect(resolvedAuthor).toMatchObject({ id: author.id })
-		expect(await listAuditEntries(context)).toMatchObject([
+		expect(await readAuditEntries(context)).toMatchObject([
 			{ action: 'resolveAuthor', moderatorId: moderator.id, targetId: caseId, reason: REASON }
 		])
 	})
@@ -97,7 +93,7 @@ describe('banAuthor', () => {
 			.filter(entry => JSON.stringify(entry).includes(author.id))
 			.map(([path]) => path)
 		expect(changedPathsOfAuthor).toEqual([`postingBans/${author.id}`, `reportCases/${caseId}`])
-		expect(await listAuditEntries(context)).toMatchObject([
+		expect(await readAuditEntries(context)).toMatchObject([
 			{ action: 'banAuthor', targetId: caseId }
 		])
 	})

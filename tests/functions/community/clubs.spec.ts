@@ -1,11 +1,10 @@
 import { getClubBoardId } from '@core/community/board'
 
-import { createVerifiedStudent } from '@tests/support/accounts'
+import { createDoctors, createVerifiedStudent } from '@tests/support/accounts'
 import {
 	createClub,
 	createComment,
 	createCommunity,
-	createDoctors,
 	createPost,
 	listPostIds
 } from '@tests/support/community'

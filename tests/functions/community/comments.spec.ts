@@ -1,10 +1,5 @@
-import {
-	createComment,
-	createCommunity,
-	createDoctors,
-	createPost,
-	listComments
-} from '@tests/support/community'
+import { createDoctors } from '@tests/support/accounts'
+import { createComment, createCommunity, createPost, listComments } from '@tests/support/community'
 
 async function createThread() {
 	const community = await createCommunity()

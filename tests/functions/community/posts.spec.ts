@@ -2,12 +2,11 @@ import { ANONYMOUS_BOARD_ID, getFieldBoardId } from '@core/community/board'
 import { computeHotScore } from '@core/community/hot-score'
 import { DAY_MS, HOUR_MS } from '@core/time/durations'
 
-import { createVerifiedDoctor, createVerifiedStudent } from '@tests/support/accounts'
+import { createDoctors, createVerifiedDoctor, createVerifiedStudent } from '@tests/support/accounts'
 import {
 	FIELD_BOARD_ID,
 	createComment,
 	createCommunity,
-	createDoctors,
 	createPost,
 	editPost,
 	listPostIds

@@ -1,11 +1,10 @@
 import { getClubBoardId } from '@core/community/board'
 
-import { createModerator } from '@tests/support/accounts'
+import { createDoctors, createModerator } from '@tests/support/accounts'
 import {
 	createClub,
 	createComment,
 	createCommunity,
-	createDoctors,
 	createPost,
 	editPost,
 	getFirstOpenCaseId,

@@ -8,6 +8,7 @@ import {
 	createRejectedDoctor,
 	createSuspendedDoctor,
 	createVerifiedDoctor,
+	readProfile,
 	signInAgain
 } from '@tests/support/accounts'
 import { createServerContext } from '@tests/support/server-context'
@@ -18,10 +19,6 @@ async function createRequest(createAccount = createVerifiedDoctor) {
 	const account = await createAccount(context, { biography: 'Night float' })
 	const { dueAt } = await account.callApi('requestDeletion', { shouldEraseContent: false })
 	return { context, account, dueAt }
-}
-
-async function readProfile({ context, id }) {
-	return (await context.firestore.doc(`profiles/${id}`).get()).data()
 }
 
 describe('requestDeletion', () => {

@@ -1,5 +1,3 @@
-import { listRecords } from '@functions/platform/documents'
-
 import {
 	createAccount,
 	createModerator,
@@ -12,6 +10,7 @@ import {
 } from '@tests/support/accounts'
 import { createJobPosting, createRecruiterRequest } from '@tests/support/jobs'
 import { createServerContext } from '@tests/support/server-context'
+import { readAuditEntries } from '@tests/support/stored-documents'
 
 let context, moderator
 
@@ -19,10 +18,6 @@ beforeEach(async () => {
 	context = createServerContext()
 	moderator = await createModerator(context)
 })
-
-function listAuditEntries() {
-	return listRecords(context.firestore.collection('auditLogs'))
-}
 
 describe('recruiter requests', () => {
 	let doctor, requestId
@@ -78,7 +73,7 @@ describe('recruiter requests', () => {
 		await approveRequest()
 		await approveRequest()
 
-		expect(await listAuditEntries()).toMatchObject([
+		expect(await readAuditEntries(context)).toMatchObject([
 			{ action: 'approveRecruiterRequest', moderatorId: moderator.id }
 		])
 		expect(context.sentPushes).toMatchObject([
@@ -132,7 +127,7 @@ describe('inviteStaff', () => {
 
 		expect((await context.auth.getUser(userId)).customClaims).toEqual({ verified: true })
 		expect((await context.firestore.doc(`profiles/${userId}`).get()).exists).toBe(false)
-		expect(await listAuditEntries()).toMatchObject([
+		expect(await readAuditEntries(context)).toMatchObject([
 			{ action: 'inviteStaff', targetId: userId }
 		])
 	})

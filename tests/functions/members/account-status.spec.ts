@@ -3,7 +3,8 @@ import {
 	createDeletingDoctor,
 	createModerator,
 	createRecruiter,
-	createStaff
+	createStaff,
+	readProfile
 } from '@tests/support/accounts'
 import { submitCredential } from '@tests/support/credentials'
 import { createJobPosting, readPosting } from '@tests/support/jobs'
@@ -20,10 +21,6 @@ beforeEach(async () => {
 	moderator = await createModerator(context)
 	doctor = await createRecruiter(context, { biography: 'Hospitalist' })
 })
-
-async function readProfile({ id }) {
-	return (await context.firestore.doc(`profiles/${id}`).get()).data()
-}
 
 describe.each(['suspendMember', 'revokeVerification'])('%s', operation => {
 	function runOperation(account = doctor) {

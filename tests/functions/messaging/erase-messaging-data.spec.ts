@@ -1,7 +1,7 @@
 import { eraseMessagingData } from '@functions/messaging/erase-messaging-data'
 
+import { createDoctors } from '@tests/support/accounts'
 import {
-	createDoctors,
 	createStoredGroup,
 	createStoredPair,
 	listStoredMessages,

@@ -3,14 +3,12 @@ import { LIMITS } from '@core/limits'
 
 import { deleteEmptyConversations } from '@functions/messaging/delete-empty-conversations'
 
-import { replaceDevice } from '@tests/support/accounts'
+import { createDoctors, replaceDevice, storeBlock } from '@tests/support/accounts'
 import {
-	createDoctors,
 	createStoredGroup,
 	createStoredPair,
 	listStoredRows,
-	readConversation,
-	storeBlock
+	readConversation
 } from '@tests/support/messaging'
 import { createServerContext } from '@tests/support/server-context'
 

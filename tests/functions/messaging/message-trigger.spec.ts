@@ -2,13 +2,8 @@ import { getPreferencesPath } from '@core/settings/user-preferences'
 
 import { handleMessageChange } from '@functions/messaging/handle-message-change'
 
-import {
-	createDoctors,
-	createStoredGroup,
-	createStoredPair,
-	readConversation,
-	storeBlock
-} from '@tests/support/messaging'
+import { createDoctors, storeBlock } from '@tests/support/accounts'
+import { createStoredGroup, createStoredPair, readConversation } from '@tests/support/messaging'
 import { createServerContext } from '@tests/support/server-context'
 
 async function createConversationWithHistory(texts, whisperTtlSec = null) {

@@ -6,7 +6,8 @@ import { messageReportTarget } from '@functions/messaging/message-report-target'
 import { purgeExpiredWhispers } from '@functions/messaging/whispers'
 import { listRecords } from '@functions/platform/documents'
 
-import { createDoctors, createStoredPair, listStoredMessages } from '@tests/support/messaging'
+import { createDoctors } from '@tests/support/accounts'
+import { createStoredPair, listStoredMessages } from '@tests/support/messaging'
 import { createServerContext } from '@tests/support/server-context'
 
 const IMAGE = { bytes: new Uint8Array(8), width: 4, height: 3 }

@@ -1,8 +1,13 @@
 import { createId } from '@core/id'
 import { getPairConversationId } from '@core/messaging/conversation'
 
-import { createDeletingDoctor, replaceDevice } from '@tests/support/accounts'
-import { createDoctors, listStoredMessages, storeBlock } from '@tests/support/messaging'
+import {
+	createDeletingDoctor,
+	createDoctors,
+	replaceDevice,
+	storeBlock
+} from '@tests/support/accounts'
+import { listStoredMessages } from '@tests/support/messaging'
 import { createServerContext } from '@tests/support/server-context'
 import { createStoredUpload } from '@tests/support/uploads'
 

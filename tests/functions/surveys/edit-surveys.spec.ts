@@ -1,5 +1,6 @@
 import { createModerator, createVerifiedDoctor } from '@tests/support/accounts'
 import { createServerContext } from '@tests/support/server-context'
+import { readAuditEntries } from '@tests/support/stored-documents'
 import {
 	ANSWERS,
 	QUESTIONS,
@@ -41,11 +42,8 @@ describe('a survey without responses', () => {
 		await editSurvey({})
 		await moderator.callApi('publishSurvey', { surveyId })
 
-		const { docs } = await context.firestore.collection('auditLogs').get()
-		expect(docs.map(snapshot => snapshot.get('action')).sort()).toEqual([
-			'publishSurvey',
-			'saveSurvey'
-		])
+		const entries = await readAuditEntries(context)
+		expect(entries.map(entry => entry.action)).toEqual(['publishSurvey', 'saveSurvey'])
 	})
 })
 

@@ -1,6 +1,7 @@
 import { eraseSurveysData } from '@functions/surveys/erase-surveys-data'
 
 import {
+	createDoctors,
 	createModerator,
 	createVerifiedDoctor,
 	createVerifiedStudent
@@ -24,10 +25,6 @@ beforeEach(async () => {
 	moderator = await createModerator(context)
 	doctor = await createVerifiedDoctor(context, { specialty: 'surgery' })
 })
-
-function createDoctors(count) {
-	return Promise.all(Array.from({ length: count }, () => createVerifiedDoctor(context)))
-}
 
 async function listOpenSurveyIds(member) {
 	const { items } = await member.callApi('listOpenSurveys', {})
@@ -62,7 +59,9 @@ describe('listOpenSurveys', () => {
 		[
 			'full',
 			async surveyId =>
-				Promise.all((await createDoctors(2)).map(other => submitAnswers(other, surveyId)))
+				Promise.all(
+					(await createDoctors(context, 2)).map(other => submitAnswers(other, surveyId))
+				)
 		]
 	])('omits a survey that is %s', async (_state, changeState) => {
 		await changeState(await createOpenSurvey(moderator, { quota: 2 }))
@@ -92,7 +91,7 @@ describe('getSurveyForm', () => {
 describe('submitSurveyResponse', () => {
 	it('survey quota: 100 concurrent submits against a quota of 10 credit exactly 10', async () => {
 		const surveyId = await createOpenSurvey(moderator, { quota: 10 })
-		const doctors = await createDoctors(100)
+		const doctors = await createDoctors(context, 100)
 
 		const outcomes = await Promise.all(
 			doctors.map(member =>
@@ -116,7 +115,7 @@ describe('submitSurveyResponse', () => {
 
 	it('survey quota: concurrent submits within the quota are all counted', async () => {
 		const surveyId = await createOpenSurvey(moderator, { quota: 50 })
-		const doctors = await createDoctors(20)
+		const doctors = await createDoctors(context, 20)
 
 		await Promise.all(doctors.map(member => submitAnswers(member, surveyId)))
 

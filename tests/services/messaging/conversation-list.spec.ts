@@ -2,7 +2,8 @@ import { getPreferencesPath } from '@core/settings/user-preferences'
 
 import { CONVERSATION_PAGE_SIZE } from '@/services/messaging/conversation-list'
 
-import { createDoctors, startClient } from '@tests/support/messaging'
+import { createDoctors } from '@tests/support/accounts'
+import { startClient } from '@tests/support/messaging'
 import { createSharedServerContext } from '@tests/support/server-context'
 import { waitUntil } from '@tests/support/wait-until'
 

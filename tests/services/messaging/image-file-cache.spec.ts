@@ -1,6 +1,7 @@
 import { loadMessageImage } from '@/services/messaging/message-image.service'
 
-import { createDoctors, createStoredPair, startClient } from '@tests/support/messaging'
+import { createDoctors } from '@tests/support/accounts'
+import { createStoredPair, startClient } from '@tests/support/messaging'
 import { createSharedServerContext } from '@tests/support/server-context'
 import { waitUntil } from '@tests/support/wait-until'
 

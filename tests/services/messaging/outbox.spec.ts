@@ -7,14 +7,8 @@ import { openEnvelope } from '@core/messaging/envelope'
 import { loadMessageImage } from '@/services/messaging/message-image.service'
 import { sendMessage, sendShooter } from '@/services/messaging/send.service'
 
-import { replaceDevice } from '@tests/support/accounts'
-import {
-	listStoredMessages,
-	startClient,
-	startClients,
-	startPair,
-	storeBlock
-} from '@tests/support/messaging'
+import { replaceDevice, storeBlock } from '@tests/support/accounts'
+import { listStoredMessages, startClient, startClients, startPair } from '@tests/support/messaging'
 import { createPickedImage } from '@tests/support/uploads'
 import { waitUntil } from '@tests/support/wait-until'
 

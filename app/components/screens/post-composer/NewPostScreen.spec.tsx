@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getPostDraftKey } from '@/services/community/unsent-posts'
 
 import { NO_POSTING_BAN, buildClub } from '@tests/support/community-views'
+import { pressButton } from '@tests/support/press'
 import { renderScreen } from '@tests/support/render-screen'
 
 import { NewPostScreen } from './NewPostScreen'
@@ -21,10 +22,6 @@ async function renderComposer({
 	fireEvent.changeText(await screen.findByLabelText('Title'), title)
 	fireEvent.changeText(screen.getByLabelText('Text'), body)
 	return { session, createPost }
-}
-
-async function pressButton(name) {
-	fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 it('anonymity: warns that an anonymous author is easy to guess in a club of four', async () => {

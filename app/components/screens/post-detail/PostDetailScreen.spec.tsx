@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ApiError } from '@core/api/api-error'
 
 import { NO_POSTING_BAN, buildComment, buildPostDetail } from '@tests/support/community-views'
+import { pressButton } from '@tests/support/press'
 import { renderScreen } from '@tests/support/render-screen'
 
 import { PostDetailScreen } from './PostDetailScreen'
@@ -21,10 +22,6 @@ async function renderThread({ post = {}, comments = [], api = {}, user = {} } = 
 		}
 	})
 	await screen.findByText('Night shift handover')
-}
-
-async function pressButton(name) {
-	fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
 }
 
 function sendComment(text) {
