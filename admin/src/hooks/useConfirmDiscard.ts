@@ -1,7 +1,7 @@
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { requestConfirmation } from '../store/confirmation.store'
+import { requestConfirmation } from '@admin/store/confirmation.store'
 
 export function useConfirmDiscard(): () => Promise<boolean> {
 	const { t } = useTranslation()

@@ -2,7 +2,7 @@ import { createContext } from 'react'
 
 import { useRequiredContext } from '@core/hooks/useRequiredContext'
 
-import type { ConsoleServices } from '../services/console-services'
+import type { ConsoleServices } from '@admin/services/console-services'
 
 export const ConsoleServicesContext = createContext<ConsoleServices | null>(null)
 

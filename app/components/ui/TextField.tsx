@@ -35,7 +35,15 @@ export function TextField({
 	)
 
 	return (
-		<Field {...{ label, isLabelHidden, isOptional, hint, error, counter, className }}>
+		<Field
+			label={label}
+			isLabelHidden={isLabelHidden}
+			isOptional={isOptional}
+			hint={hint}
+			error={error}
+			counter={counter}
+			className={className}
+		>
 			<View
 				className={cn(
 					getFieldBoxClasses({ state: error ? 'invalid' : focusState }),

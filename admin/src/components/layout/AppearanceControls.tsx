@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { Select } from '@admin/components/ui'
 import { LANGUAGE_OPTIONS } from '@admin/i18n/language-options'
 import { THEMES, useAppearanceStore } from '@admin/store/appearance.store'
-
-import { Select } from '../ui'
 
 export function AppearanceControls(): ReactElement {
 	const { t } = useTranslation('console')

@@ -6,7 +6,8 @@ import { Outlet } from 'react-router'
 
 import type { UserIdentity } from '@core/members/member'
 
-import { Notice } from '../ui'
+import { Notice } from '@admin/components/ui'
+
 import { Sidebar } from './Sidebar'
 
 export function ConsoleLayout({ moderator }: { moderator: UserIdentity }): ReactElement {

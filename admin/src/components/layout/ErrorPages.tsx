@@ -3,7 +3,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Link } from 'react-router'
 
-import { Button, EmptyState, getButtonClasses } from '../ui'
+import { Button, EmptyState, getButtonClasses } from '@admin/components/ui'
+
 import { PublicLayout } from './PublicLayout'
 
 export function NotFoundPage(): ReactElement {

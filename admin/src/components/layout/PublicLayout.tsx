@@ -6,7 +6,8 @@ import { cn } from '@core/design/cn'
 import { useLanguage } from '@core/hooks/useLanguage'
 import { LEGAL_DOCUMENTS, LEGAL_DOCUMENT_NAMES } from '@core/legal/legal-documents'
 
-import { DocumentTitle } from '../ui/DocumentTitle'
+import { DocumentTitle } from '@admin/components/ui/DocumentTitle'
+
 import { AppearanceControls } from './AppearanceControls'
 import { Brand } from './Brand'
 

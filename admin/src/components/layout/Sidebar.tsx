@@ -7,10 +7,10 @@ import { NavLink } from 'react-router'
 import { useFormat } from '@core/hooks/useFormat'
 import type { UserIdentity } from '@core/members/member'
 
+import { IconButton } from '@admin/components/ui'
 import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 import { useOverviewQuery } from '@admin/hooks/useOverviewQuery'
 
-import { IconButton } from '../ui'
 import { AppearanceControls } from './AppearanceControls'
 import { Brand } from './Brand'
 import { CONSOLE_SECTIONS } from './console-sections'

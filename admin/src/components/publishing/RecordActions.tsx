@@ -2,7 +2,8 @@ import { Pencil, Trash2 } from 'lucide-react'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { IconButton, requestConfirmation } from '@admin/components/ui'
+import { IconButton } from '@admin/components/ui'
+import { requestConfirmation } from '@admin/store/confirmation.store'
 
 interface RecordActionsProps {
 	/** Names the group for screen readers. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { Skeleton } from '../ui'
+import { Skeleton } from '@admin/components/ui'
 
 export function DetailSkeleton(): ReactElement {
 	return (

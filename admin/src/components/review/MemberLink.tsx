@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { Avatar, TextLink } from '../ui'
+import { Avatar, TextLink } from '@admin/components/ui'
 
 export function MemberLink({ userId, label }: { userId: string; label: string }): ReactElement {
 	return <TextLink path={`/members?id=${userId}`} label={label} />

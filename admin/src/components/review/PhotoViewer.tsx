@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ChipGroup } from '../ui'
+import { ChipGroup } from '@admin/components/ui'
+
 import { ZoomablePhoto } from './ZoomablePhoto'
 
 /** Fills the rest of a detail pane. Renders nothing without a photo. */

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import type { QueueName } from '@core/moderation/moderation-overview'
 
+import { ChipGroup, type Option } from '@admin/components/ui'
 import { useOverviewQuery } from '@admin/hooks/useOverviewQuery'
-
-import { ChipGroup, type Option } from '../ui'
 
 interface QueueFilterProps<Status> {
 	queueName: QueueName

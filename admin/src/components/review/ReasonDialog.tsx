@@ -7,7 +7,7 @@ import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
 import { reasonSchema } from '@core/text/text.schema'
 
-import { FormDialog, FormTextField } from '../ui'
+import { FormDialog, FormTextField } from '@admin/components/ui'
 
 const reasonFormSchema = z.object({ reason: reasonSchema })
 

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next'
 
 import { cn } from '@core/design/cn'
 
+import { Button, EmptyState, IconButton } from '@admin/components/ui'
 import { useShortcuts } from '@admin/hooks/useShortcuts'
-
-import { Button, EmptyState, IconButton } from '../ui'
 
 const ZOOM_LEVELS = [1, 1.5, 2.25, 3.5, 5]
 const PRIMARY_BUTTON_MASK = 1

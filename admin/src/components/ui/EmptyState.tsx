@@ -1,12 +1,8 @@
-import { CircleAlert, type LucideIcon, WifiOff } from 'lucide-react'
+import type { LucideIcon } from 'lucide-react'
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { isConnectionError } from '@core/api/api-error'
 import type { Tone } from '@core/design/tones'
-import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
-import { Button } from './Button'
 import { IconTile } from './IconTile'
 
 interface EmptyStateProps {
@@ -25,29 +21,6 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 			<h2 className='mt-2.5 text-headline font-bold'>{title}</h2>
 			{message && <p className='text-secondary text-foreground-muted'>{message}</p>}
 			{action && <div className='mt-3'>{action}</div>}
-		</div>
-	)
-}
-
-export function ErrorState({
-	error,
-	onRetry
-}: {
-	error: unknown
-	onRetry(): unknown
-}): ReactElement {
-	const { t } = useTranslation()
-	const getErrorMessage = useErrorMessage()
-	return (
-		<div role='alert' className='m-auto'>
-			<EmptyState
-				{...(isConnectionError(error)
-					? { icon: WifiOff, tone: 'warning' }
-					: { icon: CircleAlert, tone: 'danger' })}
-				title={t('loadFailed.title')}
-				message={getErrorMessage(error)}
-				action={<Button variant='tinted' label={t('retry')} onClick={onRetry} />}
-			/>
 		</div>
 	)
 }

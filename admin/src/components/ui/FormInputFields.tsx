@@ -55,7 +55,11 @@ export function FormTextField<Values extends FieldValues, Output>({
 	const Input = inputProps.rows ? 'textarea' : 'input'
 	return (
 		<Field
-			{...{ label, isLabelHidden, isOptional, hint, className }}
+			label={label}
+			isLabelHidden={isLabelHidden}
+			isOptional={isOptional}
+			hint={hint}
+			className={className}
 			error={fieldState.error?.message}
 			annotation={limit ? <CharacterCounter text={text} limit={limit} /> : annotation}
 		>

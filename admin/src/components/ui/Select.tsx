@@ -44,7 +44,9 @@ export function Select<Value>({
 				<div className='relative flex items-center'>
 					<select
 						{...attributes}
-						{...{ ref, disabled, onBlur }}
+						ref={ref}
+						disabled={disabled}
+						onBlur={onBlur}
 						value={hasSelection ? String(value) : ''}
 						onChange={event => selectOption(event.target.value)}
 						className={cn(

@@ -4,7 +4,7 @@ import { cn } from '@core/design/cn'
 import type { PagedQuery } from '@core/hooks/usePagedQuery'
 
 import { Card } from './Card'
-import { PagedView } from './QueryView'
+import { PagedView } from './PagedView'
 import { Skeleton } from './Skeleton'
 
 export interface Column<Row> {

@@ -6,10 +6,11 @@ import type { Credential } from '@core/credentials/credential'
 
 import { ReasonDialog } from '@admin/components/review/ReasonDialog'
 import { ShortcutHint } from '@admin/components/review/ShortcutHint'
-import { Button, requestConfirmation } from '@admin/components/ui'
+import { Button } from '@admin/components/ui'
 import { useApiAction } from '@admin/hooks/useApiAction'
 import { usePendingAction } from '@admin/hooks/usePendingAction'
 import { useShortcuts } from '@admin/hooks/useShortcuts'
+import { requestConfirmation } from '@admin/store/confirmation.store'
 
 export function CredentialDecisionBar({
 	credential,

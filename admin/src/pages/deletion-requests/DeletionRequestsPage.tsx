@@ -15,12 +15,12 @@ import {
 	DateTime,
 	EmptyState,
 	PageFrame,
-	PagedTable,
-	requestConfirmation
+	PagedTable
 } from '@admin/components/ui'
 import { useApiAction } from '@admin/hooks/useApiAction'
 import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 import { useUrlChoice } from '@admin/hooks/useUrlChoice'
+import { requestConfirmation } from '@admin/store/confirmation.store'
 
 export function DeletionRequestsPage(): ReactElement {
 	const { t } = useTranslation(['consoleDeletionRequests', 'console'])

@@ -13,10 +13,10 @@ import {
 	FormDialog,
 	FormNumberField,
 	FormSelect,
-	FormTextField,
-	requestConfirmation
+	FormTextField
 } from '@admin/components/ui'
 import { useApiAction } from '@admin/hooks/useApiAction'
+import { requestConfirmation } from '@admin/store/confirmation.store'
 
 interface EvaluationDialogProps {
 	/** Null adds a row. */

@@ -8,8 +8,8 @@ import { DetailSkeleton } from '@admin/components/review/DetailSkeleton'
 import { useQualificationFacts } from '@admin/components/review/useQualificationFacts'
 import { DateTime, DetailPane, FactList, QueryView, Section, Table } from '@admin/components/ui'
 import { useApiQuery } from '@admin/hooks/useApiQuery'
+import { useAuditColumns } from '@admin/pages/audit-log/useAuditColumns'
 
-import { useAuditColumns } from '../audit-log/useAuditColumns'
 import { MemberActionList } from './MemberActionList'
 import { MemberBadges } from './MemberBadges'
 

@@ -15,8 +15,8 @@ import {
 } from '@admin/components/ui'
 import { useApiQuery } from '@admin/hooks/useApiQuery'
 import { useOverviewQuery } from '@admin/hooks/useOverviewQuery'
+import { useAuditColumns } from '@admin/pages/audit-log/useAuditColumns'
 
-import { useAuditColumns } from '../audit-log/useAuditColumns'
 import { QueueCard } from './QueueCard'
 
 const RECENT_ENTRY_COUNT = 8

@@ -9,8 +9,8 @@ import { PublicLayout } from '@admin/components/layout/PublicLayout'
 import { EmptyState } from '@admin/components/ui'
 import { useAuthUser } from '@admin/hooks/useAuthUser'
 import { useConsoleServices } from '@admin/hooks/useConsoleServices'
+import { SignInForm } from '@admin/pages/sign-in/SignInForm'
 
-import { SignInForm } from '../sign-in/SignInForm'
 import { DeletionForm } from './DeletionForm'
 
 /** Always asks for a code, so that it never deletes an account that this tab happens to be signed in to. */

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next'
 import type { RecruiterRequest } from '@core/jobs/recruiter-request'
 
 import { ReasonDialog } from '@admin/components/review/ReasonDialog'
-import { Button, requestConfirmation } from '@admin/components/ui'
+import { Button } from '@admin/components/ui'
 import { useApiAction } from '@admin/hooks/useApiAction'
+import { requestConfirmation } from '@admin/store/confirmation.store'
 
 export function RequestDecisionButtons({
 	id: requestId,

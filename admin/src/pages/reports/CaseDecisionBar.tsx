@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next'
 import type { ReportCaseSummary } from '@core/moderation/report'
 
 import { ShortcutHint } from '@admin/components/review/ShortcutHint'
-import { Button, requestConfirmation } from '@admin/components/ui'
+import { Button } from '@admin/components/ui'
 import { useApiAction } from '@admin/hooks/useApiAction'
 import { usePendingAction } from '@admin/hooks/usePendingAction'
 import { useShortcuts } from '@admin/hooks/useShortcuts'
+import { requestConfirmation } from '@admin/store/confirmation.store'
 
 export function CaseDecisionBar({
 	reportCase,

@@ -8,12 +8,9 @@ import { Badge } from '@admin/components/ui'
 
 export function ReasonBadge({ reason }: { reason: ReportReason }): ReactElement {
 	const { t } = useTranslation('moderation')
-	return (
-		<Badge
-			label={t(`reasons.${reason}`)}
-			{...(reason === 'privacy' && { tone: 'danger', icon: ShieldAlert })}
-		/>
-	)
+	const label = t(`reasons.${reason}`)
+	if (reason === 'privacy') return <Badge tone='danger' icon={ShieldAlert} label={label} />
+	return <Badge label={label} />
 }
 
 export function HiddenBadge(): ReactElement {

@@ -5,10 +5,11 @@ import { Link, useNavigate } from 'react-router'
 
 import { type SurveyWithState, hasLockedQuestions } from '@core/surveys/survey'
 
-import { Button, getButtonClasses, requestConfirmation } from '@admin/components/ui'
+import { Button, getButtonClasses } from '@admin/components/ui'
 import { useApiAction } from '@admin/hooks/useApiAction'
 import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 import { downloadCsv } from '@admin/services/csv-file'
+import { requestConfirmation } from '@admin/store/confirmation.store'
 
 import { buildResponseTable, fetchAllResponses } from './response-table'
 
