@@ -1,8 +1,9 @@
 import { useSyncExternalStore } from 'react'
 
 import { toCalendarDate } from '@core/i18n/format'
+import { MINUTE_MS } from '@core/time/durations'
 
-const POLL_INTERVAL_MS = 60_000
+const POLL_INTERVAL_MS = MINUTE_MS
 
 function subscribeToClock(onTick: () => void): () => void {
 	const timer = setInterval(onTick, POLL_INTERVAL_MS)

@@ -3,10 +3,9 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from '
 import { I18nextProvider } from 'react-i18next'
 
 import { LanguageContext } from '@core/hooks/useLanguage'
+import { createI18n } from '@core/i18n/create-i18n'
 
 import { useAppearanceStore } from '@/store/appearance.store'
-
-import { createI18n } from './create-i18n'
 
 export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
 	const preference = useAppearanceStore(state => state.language)

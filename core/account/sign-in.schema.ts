@@ -15,6 +15,8 @@ export const requestCodeSchema = z.object({
 	language: z.enum(LANGUAGES).default('ko')
 })
 
+export const emailFormSchema = requestCodeSchema.pick({ email: true })
+
 export const verifyCodeSchema = z.object({
 	email: emailSchema,
 	code: z.string().overwrite(normalizeSignInCode).length(LIMITS.signInCodeLength),

@@ -45,7 +45,7 @@ export const STRING_NAMESPACES = {
 	surveys: surveysStrings
 }
 
-type Namespaces = Record<string, Record<Language, object>>
+export type Namespaces = Record<string, Record<Language, object>>
 
 /** The shape from which i18next derives the valid keys. */
 export type StringResources<Source extends Namespaces = typeof STRING_NAMESPACES> = {

@@ -9,6 +9,9 @@ export type UploadPurpose = (typeof UPLOAD_PURPOSES)[number]
 /** AES-GCM adds a 12-byte nonce and a 16-byte tag to an image. */
 const ENCRYPTION_OVERHEAD_BYTE_LENGTH = 28
 
+/** The store is write-once, so this status means that an earlier attempt arrived. */
+export const ALREADY_STORED_STATUS = 412
+
 export interface UploadConstraints {
 	contentType: string
 	maxByteLength: number

@@ -55,3 +55,5 @@ export const httpUrlSchema = z
 	.pipe(z.url({ protocol: /^https?$/ }))
 
 export const reasonSchema = createTextSchema({ max: LIMITS.reasonLength })
+
+export const reasonFormSchema = z.object({ reason: reasonSchema })

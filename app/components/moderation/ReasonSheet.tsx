@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
 
 import { useZodForm } from '@core/hooks/useZodForm'
 import { LIMITS } from '@core/limits'
-import { reasonSchema } from '@core/text/text.schema'
+import { reasonFormSchema } from '@core/text/text.schema'
 
 import { Button, ChoiceCard, FormTextField, Sheet } from '@/components/ui'
-
-const reasonFormSchema = z.object({ reason: reasonSchema })
 
 interface ReasonSheetProps {
 	isOpen: boolean

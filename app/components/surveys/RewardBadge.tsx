@@ -1,8 +1,9 @@
 import Coins from 'lucide-react-native/icons/coins'
 import type { ReactElement } from 'react'
 
+import { useFormatPoints } from '@core/hooks/useFormatPoints'
+
 import { Badge } from '@/components/ui'
-import { useFormatPoints } from '@/hooks/points/useFormatPoints'
 
 export function RewardBadge({ reward }: { reward: number }): ReactElement {
 	const { formatPointDelta } = useFormatPoints()

@@ -1,23 +1,18 @@
-import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query'
+import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 
 import type { CallApi } from '@core/api/api-client'
 import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 import type { ModerationOverview } from '@core/moderation/moderation-overview'
 import type { ReportCaseDetail, ReportCaseSummary, ReportStatus } from '@core/moderation/report'
 
+import { useInvalidatingApi } from '../useInvalidatingApi'
 import { useSession } from '../useSession'
 
 /** The root key of every moderator's query. None is persisted, so the data stays off the disk. */
 export const MODERATION_QUERY_KEY = 'moderation'
 
-/** Returns a `callApi` that refreshes the queues afterwards, even after a refusal: another moderator may have acted. */
 export function useModerationApi(): CallApi {
-	const { callApi } = useSession()
-	const queryClient = useQueryClient()
-	return (operation, input) =>
-		callApi(operation, input).finally(
-			() => void queryClient.invalidateQueries({ queryKey: [MODERATION_QUERY_KEY] })
-		)
+	return useInvalidatingApi(MODERATION_QUERY_KEY)
 }
 
 export function useModerationOverviewQuery(): UseQueryResult<ModerationOverview> {

@@ -1,12 +1,10 @@
 import { ApiError } from '@core/api/api-error'
+import { ALREADY_STORED_STATUS } from '@core/media/upload-policy'
 import { SECOND_MS } from '@core/time/durations'
 
 import type { FileStore, FileUploadRequest } from '@/libs/device/file-store'
 
 export const STALL_TIMEOUT_MS = 30 * SECOND_MS
-
-/** The store is write-once, so this status means that an earlier attempt arrived. */
-const ALREADY_STORED_STATUS = 412
 
 /** A slow upload may take any time. One that reports no progress for `STALL_TIMEOUT_MS` is cancelled. */
 async function uploadWithStallTimeout(

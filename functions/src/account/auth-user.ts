@@ -1,10 +1,5 @@
-import { FirebaseAuthError } from 'firebase-admin/auth'
-
 import type { ServerContext } from '../platform/context'
-
-function hasAuthErrorCode(error: unknown, code: string): boolean {
-	return error instanceof FirebaseAuthError && error.code === code
-}
+import { hasErrorCode } from '../platform/has-error-code'
 
 /**
  * The Auth user holds only the id and the claims. The address stays in Firestore, because a client
@@ -14,7 +9,7 @@ export async function ensureAuthUser({ auth }: ServerContext, userId: string): P
 	try {
 		await auth.createUser({ uid: userId })
 	} catch (error) {
-		if (!hasAuthErrorCode(error, 'auth/uid-already-exists')) throw error
+		if (!hasErrorCode(error, ['auth/uid-already-exists'])) throw error
 	}
 }
 
@@ -31,6 +26,6 @@ export async function deleteAuthUser({ auth }: ServerContext, userId: string): P
 	try {
 		await auth.deleteUser(userId)
 	} catch (error) {
-		if (!hasAuthErrorCode(error, 'auth/user-not-found')) throw error
+		if (!hasErrorCode(error, ['auth/user-not-found'])) throw error
 	}
 }

@@ -1,6 +1,6 @@
 import { type Page, expect } from '@playwright/test'
 
-import { createI18n } from '@/i18n/create-i18n'
+import { createI18n } from '@core/i18n/create-i18n'
 
 export async function openNews(app: Page, t = createI18n('en').t) {
 	await app.getByRole('tab', { name: t('account:tabs.more') }).click()

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
 
-import { createI18n } from '@/i18n/create-i18n'
+import { createI18n } from '@core/i18n/create-i18n'
 
 import { getLatestSignInCode } from '@dev/mail/inbox-client'
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import type { TFunction } from 'i18next'
 import path from 'node:path'
 
-import { createI18n } from '@/i18n/create-i18n'
+import { createI18n } from '@core/i18n/create-i18n'
 
 import { test as e2eTest, expect } from '@tests/e2e/support/test'
 

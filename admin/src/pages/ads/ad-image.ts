@@ -3,11 +3,9 @@ import type { CallApi } from '@core/api/api-client'
 import { ApiError } from '@core/api/api-error'
 import { REQUEST_TIMEOUT_MS } from '@core/async/timers'
 import { createId } from '@core/id'
+import { ALREADY_STORED_STATUS } from '@core/media/upload-policy'
 
 const JPEG_QUALITY = 0.9
-
-/** The store is write-once, so this status means that an earlier attempt arrived. */
-const ALREADY_STORED_STATUS = 412
 
 export interface AdImage {
 	uploadId: string

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { type SentCode, sendSignInCode } from '@core/account/send-sign-in-code'
-import { requestCodeSchema } from '@core/account/sign-in.schema'
+import { emailFormSchema } from '@core/account/sign-in.schema'
 import { useLanguage } from '@core/hooks/useLanguage'
 import { useZodForm } from '@core/hooks/useZodForm'
 
@@ -10,8 +10,6 @@ import { Form, FormError, FormTextField, SubmitButton } from '@admin/components/
 import { useConsoleServices } from '@admin/hooks/useConsoleServices'
 
 import { CodeForm } from './CodeForm'
-
-const emailFormSchema = requestCodeSchema.pick({ email: true })
 
 interface SignInFormProps {
 	title: string

@@ -2,7 +2,7 @@ import { Circle, Coins, Square } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useFormat } from '@core/hooks/useFormat'
+import { useFormatPoints } from '@core/hooks/useFormatPoints'
 import { getScaleValues } from '@core/surveys/answers'
 import { type Question, SURVEY_LIMITS, type SurveyDetails } from '@core/surveys/survey.schema'
 
@@ -65,8 +65,8 @@ export function SurveyPreview({
 	questionIndex,
 	onSelectQuestion
 }: SurveyPreviewProps): ReactElement {
-	const { t } = useTranslation(['surveys', 'consoleSurveys', 'points', 'common'])
-	const { formatNumber } = useFormat()
+	const { t } = useTranslation(['surveys', 'consoleSurveys', 'common'])
+	const { formatPointDelta } = useFormatPoints()
 	const total = survey.questions.length
 	const index = Math.min(questionIndex, total - 1)
 	const position = index + 1
@@ -86,11 +86,7 @@ export function SurveyPreview({
 						</p>
 						<p className='text-caption text-foreground-muted'>{progressLabel}</p>
 					</div>
-					<Badge
-						icon={Coins}
-						tone='warning'
-						label={`+${t('points:amount', { points: formatNumber(survey.reward) })}`}
-					/>
+					<Badge icon={Coins} tone='warning' label={formatPointDelta(survey.reward)} />
 				</div>
 				{/* Focusable, so that a long question scrolls from the keyboard. */}
 				<div tabIndex={0} className='flex-1 space-y-2.5 overflow-y-auto break-words p-4'>

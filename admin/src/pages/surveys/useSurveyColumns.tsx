@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Tone } from '@core/design/tones'
 import { useFormat } from '@core/hooks/useFormat'
+import { useFormatPoints } from '@core/hooks/useFormatPoints'
 import type { Survey, SurveyState, SurveyWithState } from '@core/surveys/survey'
 
 import { Badge, type Column, DateTime, ProgressBar } from '@admin/components/ui'
@@ -15,8 +16,9 @@ const STATE_TONES: Record<SurveyState, Tone> = {
 
 /** The facts that both the list and a survey's own page show. */
 export function useSurveyColumns(): Column<SurveyWithState>[] {
-	const { t } = useTranslation(['consoleSurveys', 'console', 'points', 'specialties'])
+	const { t } = useTranslation(['consoleSurveys', 'console', 'specialties'])
 	const { formatNumber } = useFormat()
+	const { formatPoints } = useFormatPoints()
 
 	function describeAudience({ eligibleRoles, eligibleSpecialties }: Survey): string {
 		const groups = [
@@ -48,7 +50,7 @@ export function useSurveyColumns(): Column<SurveyWithState>[] {
 		{
 			header: t('fields.reward'),
 			className: 'whitespace-nowrap',
-			renderCell: ({ reward }) => t('points:amount', { points: formatNumber(reward) })
+			renderCell: ({ reward }) => formatPoints(reward)
 		},
 		{
 			header: t('fields.closingDate'),

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useFormat } from '@core/hooks/useFormat'
+import { useFormatPoints } from '@core/hooks/useFormatPoints'
 import type { PointEntry } from '@core/points/point-entry'
 
 import { IconTile, Text } from '@/components/ui'
-import { useFormatPoints } from '@/hooks/points/useFormatPoints'
 
 const PRESENTATIONS = {
 	surveyReward: { icon: ClipboardCheck, tone: 'primary' },

@@ -3,9 +3,10 @@ import Coins from 'lucide-react-native/icons/coins'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormatPoints } from '@core/hooks/useFormatPoints'
+
 import { PagedList, Screen, ScreenHeader } from '@/components/layout'
 import { Button, Card, EmptyState, Gradient, IconTile, SectionHeader, Text } from '@/components/ui'
-import { useFormatPoints } from '@/hooks/points/useFormatPoints'
 import { usePointEntriesQuery } from '@/hooks/points/usePointEntriesQuery'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'

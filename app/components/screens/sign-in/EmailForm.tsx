@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { SentCode } from '@core/account/send-sign-in-code'
-import { requestCodeSchema } from '@core/account/sign-in.schema'
+import { emailFormSchema } from '@core/account/sign-in.schema'
 import { useZodForm } from '@core/hooks/useZodForm'
 
 import { Button, FormTextField, Notice, Text } from '@/components/ui'
@@ -11,8 +11,6 @@ import { Button, FormTextField, Notice, Text } from '@/components/ui'
 import { LegalLinks } from '../legal/LegalLinks'
 import { useRequestCodeMutation } from './useRequestCodeMutation'
 import { useSignInError } from './useSignInError'
-
-const emailFormSchema = requestCodeSchema.pick({ email: true })
 
 interface EmailFormProps {
 	initialEmail: string

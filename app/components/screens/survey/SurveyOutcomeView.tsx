@@ -4,8 +4,9 @@ import Users from 'lucide-react-native/icons/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormatPoints } from '@core/hooks/useFormatPoints'
+
 import { Button, StatusView } from '@/components/ui'
-import { useFormatPoints } from '@/hooks/points/useFormatPoints'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 
 const PRESENTATIONS = {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { useFormat } from '@core/hooks/useFormat'
+import { useFormat } from './useFormat'
 
 interface PointFormatters {
 	/** "1,300 P" */
