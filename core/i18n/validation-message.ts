@@ -26,7 +26,7 @@ function getSizeKey(issue: SizeIssue): string {
 }
 
 /** Puts `issue` in the user's words. Parse with `reportInput: true`, or every type error reads as a missing value. */
-export function getValidationMessage(issue: z.core.$ZodIssue, translate: Translate): string {
+function getValidationMessage(issue: z.core.$ZodIssue, translate: Translate): string {
 	if (issue.code === 'custom') {
 		const errorCode: unknown = issue.params?.errorCode
 		return typeof errorCode === 'string'

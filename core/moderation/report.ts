@@ -2,14 +2,7 @@ import { z } from 'zod'
 
 import { idSchema } from '../id'
 
-export const REPORT_TARGET_TYPES = [
-	'message',
-	'profile',
-	'post',
-	'comment',
-	'club',
-	'posting'
-] as const
+const REPORT_TARGET_TYPES = ['message', 'profile', 'post', 'comment', 'club', 'posting'] as const
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number]
 
 export const REPORT_REASONS = [

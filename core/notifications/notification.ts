@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 /** The comment on each kind names the record that `targetId` identifies. */
-export const NOTIFICATION_KINDS = [
+const NOTIFICATION_KINDS = [
 	'message', // conversation
 	'comment', // post
 	'reply', // post

@@ -28,7 +28,7 @@ const writeChangedOutputPlugin: Plugin = {
 	}
 }
 
-export const DEV_BUNDLE_OPTIONS = {
+const DEV_BUNDLE_OPTIONS = {
 	...FUNCTIONS_BUNDLE_OPTIONS,
 	entryPoints: ['dev/functions/index.ts'],
 	outfile: 'dev/functions/lib/index.js',

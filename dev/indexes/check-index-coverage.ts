@@ -29,7 +29,7 @@ async function fetchUsedIndexes(projectId: string): Promise<Index[]> {
 }
 
 /** Lists the index of each query that the running emulator has served, except for automatic indexes. */
-export async function listUsedIndexes(): Promise<Index[]> {
+async function listUsedIndexes(): Promise<Index[]> {
 	const indexes: Index[] = []
 	for (const projectId of [DEV_PROJECT_ID, ...listTestProjectIds()]) {
 		indexes.push(...(await fetchUsedIndexes(projectId)))

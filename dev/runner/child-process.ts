@@ -38,7 +38,7 @@ export function startProcess(
 }
 
 /** Rejects unless the exit code is 0. */
-export async function waitForExit(child: ChildProcess): Promise<void> {
+async function waitForExit(child: ChildProcess): Promise<void> {
 	if (isRunning(child)) await once(child, 'exit')
 	if (child.exitCode !== 0) {
 		throw new Error(

@@ -1,4 +1,3 @@
-export { ErrorBoundary } from './ErrorBoundary'
 export { FormBody } from './FormBody'
 export { HomeHeader } from './HomeHeader'
 export { PagedList } from './PagedList'

@@ -7,14 +7,11 @@ import { Touchable } from './Touchable'
 
 interface CardProps extends ViewProps {
 	onPress?: () => void
-	onLongPress?: () => void
 }
 
 /** A pressable card is one control to a screen reader: render other buttons as its siblings, not its children. */
-export function Card({ onPress, onLongPress, className, ...props }: CardProps): ReactElement {
+export function Card({ onPress, className, ...props }: CardProps): ReactElement {
 	const cardClasses = cn('rounded-card border border-border bg-surface p-4', className)
-	if (!onPress && !onLongPress) return <View className={cardClasses} {...props} />
-	return (
-		<Touchable onPress={onPress} onLongPress={onLongPress} className={cardClasses} {...props} />
-	)
+	if (!onPress) return <View className={cardClasses} {...props} />
+	return <Touchable onPress={onPress} className={cardClasses} {...props} />
 }

@@ -16,7 +16,6 @@ interface ChoiceCardProps {
 	role?: 'radio' | 'checkbox'
 	isSelected: boolean
 	onPress: () => void
-	disabled?: boolean
 	className?: string
 }
 
@@ -27,7 +26,6 @@ export function ChoiceCard({
 	role = 'radio',
 	isSelected,
 	onPress,
-	disabled,
 	className
 }: ChoiceCardProps): ReactElement {
 	return (
@@ -36,12 +34,10 @@ export function ChoiceCard({
 			aria-label={label}
 			aria-checked={isSelected}
 			accessibilityHint={description}
-			disabled={disabled}
 			onPress={onPress}
 			className={cn(
 				'min-h-[52px] flex-row items-center gap-3 rounded-card border bg-surface px-4 py-3',
 				isSelected ? 'border-primary-text' : 'border-border',
-				disabled && 'opacity-50',
 				className
 			)}
 		>

@@ -24,7 +24,6 @@ interface ComposerBarProps extends Omit<InputProps, 'className'> {
 	onSend: PressHandler
 	/** The default is that `value` is not blank. Text over `characterLimit` can never be sent. */
 	canSend?: boolean
-	sendLabel?: string
 	characterLimit?: number
 	/** Before the input, such as an `IconButton`. */
 	leading?: ReactNode
@@ -37,7 +36,6 @@ export function ComposerBar({
 	value,
 	onSend,
 	canSend = value.trim() !== '',
-	sendLabel,
 	characterLimit = Infinity,
 	leading,
 	header,
@@ -73,7 +71,7 @@ export function ComposerBar({
 					<IconButton
 						icon={SendHorizontal}
 						variant='primary'
-						accessibilityLabel={sendLabel ?? t('send')}
+						accessibilityLabel={t('send')}
 						disabled={!canSend || isOverLimit}
 						onPress={onSend}
 					/>

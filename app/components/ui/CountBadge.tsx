@@ -10,24 +10,18 @@ const MAX_DISPLAYED_COUNT = 99
 
 interface CountBadgeProps {
 	count: number
-	/** The default is "4 unread". */
-	accessibilityLabel?: string
 	className?: string
 }
 
 /** Renders nothing when `count` is 0. */
-export function CountBadge({
-	count,
-	accessibilityLabel,
-	className
-}: CountBadgeProps): ReactElement | null {
+export function CountBadge({ count, className }: CountBadgeProps): ReactElement | null {
 	const { t } = useTranslation()
 	if (count <= 0) return null
 	return (
 		<View
 			accessible
 			role='img'
-			aria-label={accessibilityLabel ?? t('unreadCount', { total: count })}
+			aria-label={t('unreadCount', { total: count })}
 			className={cn(
 				'min-h-5 min-w-5 items-center justify-center rounded-full bg-primary px-1.5',
 				className

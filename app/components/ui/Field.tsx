@@ -24,8 +24,6 @@ export const getFieldBoxClasses = cva(
 
 export interface FieldProps {
 	label: string
-	/** Keeps the label for screen readers only. */
-	isLabelHidden?: boolean
 	/** Adds "Optional" beside the label. */
 	isOptional?: boolean
 	hint?: string
@@ -46,7 +44,6 @@ export function FieldError({ message }: { message?: string | null }): ReactEleme
 /** The label, hint and error around any control. */
 export function Field({
 	label,
-	isLabelHidden,
 	isOptional,
 	hint,
 	error,
@@ -57,21 +54,18 @@ export function Field({
 	const { t } = useTranslation()
 	return (
 		<View className={cn('gap-1.5', className)}>
-			{!isLabelHidden && (
-				<View className='flex-row items-center gap-1.5'>
-					<Text variant='label' className='shrink'>
-						{label}
+			<View className='flex-row items-center gap-1.5'>
+				<Text variant='label' className='shrink'>
+					{label}
+				</Text>
+				{isOptional && (
+					<Text variant='caption' tone='muted'>
+						{t('optional')}
 					</Text>
-					{isOptional && (
-						<Text variant='caption' tone='muted'>
-							{t('optional')}
-						</Text>
-					)}
-					{counter}
-				</View>
-			)}
+				)}
+				{counter}
+			</View>
 			{children}
-			{isLabelHidden && counter}
 			<FieldError message={error} />
 			{!error && !!hint && (
 				<Text variant='caption' tone='muted'>

@@ -23,17 +23,9 @@ const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1)
 export interface MonthFieldProps extends PickerBaseProps {
 	value: string | null
 	onChange: (month: string) => void
-	minMonth?: string | null
-	maxMonth?: string | null
 }
 
-export function MonthField({
-	value,
-	onChange,
-	minMonth,
-	maxMonth,
-	...triggerProps
-}: MonthFieldProps): ReactElement {
+export function MonthField({ value, onChange, ...triggerProps }: MonthFieldProps): ReactElement {
 	const { t } = useTranslation()
 	const { formatCalendarDate } = useFormat()
 	const today = useToday()
@@ -86,22 +78,16 @@ export function MonthField({
 					/>
 				</View>
 				<View className='-m-1 flex-row flex-wrap'>
-					{MONTH_NUMBERS.map(monthNumber => `${year}-${monthNumber}`).map(month => {
-						const isOutOfRange =
-							month < (minMonth || month) || month > (maxMonth || month)
-						const idleVariant = isOutOfRange ? 'ghost' : 'secondary'
-						return (
-							<Button
-								key={month}
-								label={formatCalendarDate(month, 'monthName')}
-								accessibilityLabel={formatCalendarDate(month, 'month')}
-								variant={month === value ? 'primary' : idleVariant}
-								disabled={isOutOfRange}
-								onPress={() => selectMonth(month)}
-								className='w-[33.3%] p-1'
-							/>
-						)
-					})}
+					{MONTH_NUMBERS.map(monthNumber => `${year}-${monthNumber}`).map(month => (
+						<Button
+							key={month}
+							label={formatCalendarDate(month, 'monthName')}
+							accessibilityLabel={formatCalendarDate(month, 'month')}
+							variant={month === value ? 'primary' : 'secondary'}
+							onPress={() => selectMonth(month)}
+							className='w-[33.3%] p-1'
+						/>
+					))}
 				</View>
 			</Sheet>
 		</>

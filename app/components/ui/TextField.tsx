@@ -17,7 +17,6 @@ export interface TextFieldProps extends FieldProps, InputProps {
 
 export function TextField({
 	label,
-	isLabelHidden,
 	isOptional,
 	hint,
 	error,
@@ -37,7 +36,6 @@ export function TextField({
 	return (
 		<Field
 			label={label}
-			isLabelHidden={isLabelHidden}
 			isOptional={isOptional}
 			hint={hint}
 			error={error}

@@ -9,7 +9,7 @@ export type MessageBody =
 	/** `loading` waits for its key, and `unopened` is a whisper. The rest are as in `KeyResult`. */
 	| { status: 'loading' | 'unopened' | 'otherDevice' | 'notMember' | 'invalid' }
 
-export const LOADING_BODY: MessageBody = { status: 'loading' }
+const LOADING_BODY: MessageBody = { status: 'loading' }
 export const UNOPENED_BODY: MessageBody = { status: 'unopened' }
 
 export type MessageBodies = Map<EncryptedMessage, MessageBody>

@@ -120,7 +120,7 @@ export async function findPost(firestore: Firestore, postId: string): Promise<St
 }
 
 /** One error for absent, deleted and hidden posts, so that a caller cannot tell them apart. */
-export function createPostNotFoundError(postId: string): ApiError {
+function createPostNotFoundError(postId: string): ApiError {
 	return new ApiError('not-found', `No post is available with postId=${postId}`)
 }
 
