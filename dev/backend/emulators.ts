@@ -14,7 +14,7 @@ import { writeEmulatorConfig } from './emulator-config'
 const READY_PATTERN = /All emulators ready/
 const LOAD_FAILURE_PATTERN = /Failed to load function definition/
 /** The CLI logs several lines for every call; only these reach the terminal. */
-const NOTABLE_LINE_PATTERN = /Error:|Failed to|ERROR|downloading/
+const FORWARDED_LINE_PATTERN = /Error:|Failed to|ERROR|downloading/
 
 const CLI_ENVIRONMENT = {
 	// Without a limit the emulator starts one worker process for each concurrent call.
@@ -69,7 +69,7 @@ export async function startEmulators(services: ServiceGroup, host: string): Prom
 	output.pipe(createWriteStream(getEmulatorLogPath()))
 	const lines = createInterface({ input: output })
 	lines.on('line', line => {
-		if (NOTABLE_LINE_PATTERN.test(line)) console.error(`[emulators] ${line}`)
+		if (FORWARDED_LINE_PATTERN.test(line)) console.error(`[emulators] ${line}`)
 	})
 	await waitUntilReady(cli, lines)
 }

@@ -48,7 +48,7 @@ export function useZoomGesture(
 	const hasPinched = useSharedValue(false)
 	const content = fitRect(imageSize, container)
 
-	const settleZoom = (target: Zoom): void => {
+	const animateZoom = (target: Zoom): void => {
 		'worklet'
 		zoom.set(withTiming(constrainZoom(target, content, container)))
 	}
@@ -65,7 +65,7 @@ export function useZoomGesture(
 				)
 			)
 		})
-		.onEnd(() => settleZoom(zoom.get()))
+		.onEnd(() => animateZoom(zoom.get()))
 
 	const pan = Gesture.Pan()
 		.averageTouches(true)
@@ -77,7 +77,7 @@ export function useZoomGesture(
 		.onEnd(() => {
 			const direction = findSwipeDirection(zoom.get())
 			if (onSwipe && direction && !hasPinched.get()) scheduleOnRN(onSwipe, direction)
-			settleZoom(zoom.get())
+			animateZoom(zoom.get())
 		})
 
 	const doubleTap = Gesture.Tap()
@@ -85,7 +85,7 @@ export function useZoomGesture(
 		.maxDistance(MIN_SWIPE_DISTANCE / 2)
 		.onEnd(({ x, y }) => {
 			const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE
-			settleZoom(scaleZoom(zoom.get(), scale, { x, y }, container))
+			animateZoom(scaleZoom(zoom.get(), scale, { x, y }, container))
 		})
 
 	const zoomStyle = useAnimatedStyle<ViewStyle>(() => {

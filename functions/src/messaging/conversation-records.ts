@@ -14,20 +14,20 @@ import type { RequestContext, ServerContext } from '../platform/context'
 
 export type JoiningMember = Pick<Profile, 'id' | 'keyVersion'>
 
-type Roster = Pick<Conversation, 'memberIds' | 'joinTimes' | 'keyVersions'>
+type MemberFields = Pick<Conversation, 'memberIds' | 'joinTimes' | 'keyVersions'>
 
 /** Returns the fields that make a group's next sender publish a new key. */
 export function advanceKeyEpoch({ keyEpoch }: Conversation): Partial<Conversation> {
 	return { keyEpoch: keyEpoch + 1, isKeyEpochPublished: false }
 }
 
-/** Writes a member document for each of `members`, and returns the roster that includes them. */
+/** Writes a member document for each of `members`, and returns the fields that include them. */
 export function writeMembers(
 	context: ServerContext,
 	transaction: Transaction,
-	conversation: Roster & { id: string },
+	conversation: MemberFields & { id: string },
 	members: JoiningMember[]
-): Roster {
+): MemberFields {
 	const joinedAt = context.getTime()
 	const memberIds = [...conversation.memberIds]
 	const joinTimes = { ...conversation.joinTimes }
@@ -56,11 +56,11 @@ export function writeConversation(
 	details: Pick<Conversation, 'id' | 'type' | 'title' | 'whisperTtlSec'>,
 	otherMembers: JoiningMember[]
 ): Conversation {
-	const emptyRoster = { id: details.id, memberIds: [], joinTimes: {}, keyVersions: {} }
+	const emptyConversation = { id: details.id, memberIds: [], joinTimes: {}, keyVersions: {} }
 	const createdAt = context.getTime()
 	const conversation: Conversation = {
 		...details,
-		...writeMembers(context, transaction, emptyRoster, [context.caller, ...otherMembers]),
+		...writeMembers(context, transaction, emptyConversation, [context.caller, ...otherMembers]),
 		createdBy: context.caller.id,
 		createdAt,
 		keyEpoch: 1,

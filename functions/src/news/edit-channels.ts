@@ -90,8 +90,8 @@ export async function deleteNewsChannel(
 	await deleteMatches(items)
 	await firestore.runTransaction(async transaction => {
 		if (!(await findRecord(target, transaction))) return
-		const importedMeanwhile = await transaction.get(items)
-		for (const { ref } of importedMeanwhile.docs) transaction.delete(ref)
+		const remainingItems = await transaction.get(items)
+		for (const { ref } of remainingItems.docs) transaction.delete(ref)
 		transaction.delete(target).delete(firestore.doc(getNewsFeedPath(channelId)))
 		appendAuditEntry(context, transaction, { action: 'deleteNewsChannel', target })
 	})

@@ -42,12 +42,19 @@ it('anonymity: a case names no author until one is resolved', async () => {
 })
 
 describe('resolveAuthor', () => {
-	it('anonymity: names the author of reported content, and is audited with its reason', async () => {
-		const { context, author, moderator, caseId } = await createAnonymousCase()
+	it('anonymity: names the author of reported content', async () => {
+		const { author, moderator, caseId } = await createAnonymousCase()
 
 		const resolvedAuthor = await moderator.callApi('resolveAuthor', { caseId, reason: REASON })
 
 		expect(resolvedAuthor).toMatchObject({ id: author.id })
+	})
+
+	it('anonymity: is audited with its reason', async () => {
+		const { context, moderator, caseId } = await createAnonymousCase()
+
+		await moderator.callApi('resolveAuthor', { caseId, reason: REASON })
+
 		expect(await readAuditEntries(context)).toMatchObject([
 			{ action: 'resolveAuthor', moderatorId: moderator.id, targetId: caseId, reason: REASON }
 		])
@@ -80,7 +87,7 @@ describe('resolveAuthor', () => {
 })
 
 describe('banAuthor', () => {
-	it('anonymity: changes no member record, and its audit entry names only the case', async () => {
+	it('anonymity: changes no member record', async () => {
 		const { context, author, moderator, caseId } = await createAnonymousCase()
 		const documentsBefore = await readAllDocuments(context.firestore)
 
@@ -93,6 +100,13 @@ describe('banAuthor', () => {
 			.filter(entry => JSON.stringify(entry).includes(author.id))
 			.map(([path]) => path)
 		expect(changedPathsOfAuthor).toEqual([`postingBans/${author.id}`, `reportCases/${caseId}`])
+	})
+
+	it('anonymity: its audit entry names only the case', async () => {
+		const { context, moderator, caseId } = await createAnonymousCase()
+
+		await moderator.callApi('banAuthor', { caseId, dayCount: 7 })
+
 		expect(await readAuditEntries(context)).toMatchObject([
 			{ action: 'banAuthor', targetId: caseId }
 		])
@@ -122,13 +136,20 @@ describe('banAuthor', () => {
 		await expect(writeContent(author, postId)).rejects.toMatchObject({ code: 'posting-banned' })
 	})
 
-	it('tells the author when the ban ends, and lets them post after it', async () => {
+	it('tells the author when the ban ends', async () => {
 		const { context, author, moderator, caseId } = await createAnonymousCase()
 		context.setTime('2027-03-01T00:00:00Z')
 		await moderator.callApi('banAuthor', { caseId, dayCount: 7 })
+
 		expect(await author.callApi('getPostingBan', {})).toEqual({
 			endsAt: Date.parse('2027-03-08T14:59:59.999Z')
 		})
+	})
+
+	it('lets the author post after the ban ends', async () => {
+		const { context, author, moderator, caseId } = await createAnonymousCase()
+		context.setTime('2027-03-01T00:00:00Z')
+		await moderator.callApi('banAuthor', { caseId, dayCount: 7 })
 
 		context.advanceTime(8 * DAY_MS)
 		const postId = await createPost(author)

@@ -55,12 +55,18 @@ describe('creating and editing', () => {
 })
 
 describe('gates', () => {
-	it('lets anyone read the board, and only members post and comment', async () => {
+	it('lets anyone read the board', async () => {
+		const { owner, reader, boardId } = await createOwnedClub()
+		const postId = await createPost(owner, { boardId })
+
+		expect(await listPostIds(reader, { boardId })).toEqual([postId])
+	})
+
+	it('lets only members post and comment', async () => {
 		const { owner, reader, boardId } = await createOwnedClub()
 		const postId = await createPost(owner, { boardId })
 		const refusal = { code: 'club-membership-required' }
 
-		expect(await listPostIds(reader, { boardId })).toEqual([postId])
 		await expect(createPost(reader, { boardId })).rejects.toMatchObject(refusal)
 		await expect(createComment(reader, postId)).rejects.toMatchObject(refusal)
 	})

@@ -86,14 +86,14 @@ describe('gates', () => {
 		['a student', createVerifiedStudent, 'doctors-only']
 	])(
 		'lets %s read the internal medicine board, but not post or comment',
-		async (_, createVisitor, code) => {
+		async (_, createReader, code) => {
 			const { context, author } = await createCommunity()
-			const visitor = await createVisitor(context)
+			const reader = await createReader(context)
 			const postId = await createPost(author)
 
-			expect(await listPostIds(visitor)).toEqual([postId])
-			await expect(createPost(visitor)).rejects.toMatchObject({ code })
-			await expect(createComment(visitor, postId)).rejects.toMatchObject({ code })
+			expect(await listPostIds(reader)).toEqual([postId])
+			await expect(createPost(reader)).rejects.toMatchObject({ code })
+			await expect(createComment(reader, postId)).rejects.toMatchObject({ code })
 		}
 	)
 

@@ -25,7 +25,7 @@ export function ZoomablePhoto({ url, label }: { url: string; label: string }): R
 	const [zoom, setZoom] = useState(1)
 	const [rotationDegrees, setRotationDegrees] = useState(0)
 	const [hasFailed, setHasFailed] = useState(false)
-	const isSideways = rotationDegrees % 180 !== 0
+	const hasSwappedAxes = rotationDegrees % 180 !== 0
 
 	/** Keeps the point at the centre of the viewport in place. */
 	function changeZoom(levelOffset: number): void {
@@ -87,7 +87,7 @@ export function ZoomablePhoto({ url, label }: { url: string; label: string }): R
 						onError={() => setHasFailed(true)}
 						className={cn(
 							'max-w-none shrink-0 object-contain',
-							isSideways ? 'h-[100cqw] w-[100cqh]' : 'size-full'
+							hasSwappedAxes ? 'h-[100cqw] w-[100cqh]' : 'size-full'
 						)}
 						style={{ rotate: `${rotationDegrees}deg` }}
 					/>

@@ -19,13 +19,13 @@ function ChangeBadge({ difference, year }: { difference: number; year: number })
 	const { t } = useTranslation('evaluations')
 	if (difference === 0) return <Badge label={t('noChange', { year })} />
 
-	const hasRisen = difference > 0
+	const hasIncreased = difference > 0
 	return (
 		<Badge
-			icon={hasRisen ? TrendingUp : TrendingDown}
-			tone={hasRisen ? 'success' : 'danger'}
+			icon={hasIncreased ? TrendingUp : TrendingDown}
+			tone={hasIncreased ? 'success' : 'danger'}
 			label={t('change', {
-				difference: (hasRisen ? '+' : '−') + formatScore(Math.abs(difference)),
+				difference: (hasIncreased ? '+' : '−') + formatScore(Math.abs(difference)),
 				year
 			})}
 		/>

@@ -63,7 +63,7 @@ it('sends an anonymous reply', async () => {
 	])
 })
 
-it('gives back the text of a failed comment, and resends it under the same id', async () => {
+async function sendFailingComment() {
 	const createComment = createCommentStub().mockRejectedValueOnce(
 		new ApiError('unavailable', 'Injected failure')
 	)
@@ -71,7 +71,18 @@ it('gives back the text of a failed comment, and resends it under the same id', 
 
 	await sendComment('Thank you')
 	await screen.findByText(/could not reach Wardroom/)
+	return createComment
+}
+
+it('gives back the text of a failed comment', async () => {
+	await sendFailingComment()
+
 	expect(screen.getByLabelText(NAMED_INPUT_LABEL)).toHaveDisplayValue('Thank you')
+})
+
+it('resends a failed comment under the same id', async () => {
+	const createComment = await sendFailingComment()
+
 	await pressButton('Send')
 
 	await waitFor(() => expect(createComment).toHaveBeenCalledTimes(2))
