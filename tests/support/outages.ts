@@ -56,7 +56,7 @@ export async function startSmtpOutage() {
 		({ pathname }) => pathname.endsWith('/requestCode'),
 		({ body }) =>
 			callable
-				.run(JSON.parse(body))
+				.run({ ...JSON.parse(body), rawRequest: {} })
 				.catch(error => Response.json({ error }, { status: error.httpErrorCode.status }))
 	)
 }

@@ -6,7 +6,7 @@ jest.mock('firebase-functions/logger')
 
 function runFailingCallable(code) {
 	const error = Object.assign(new Error('path=users/kim'), { code })
-	return createCallable(() => Promise.reject(error)).run({})
+	return createCallable(() => Promise.reject(error)).run({ rawRequest: {} })
 }
 
 it.each([GrpcStatus.ABORTED, GrpcStatus.UNAVAILABLE, 'app/network-error'])(
@@ -23,4 +23,12 @@ it('reports any other failure as internal, without its message', async () => {
 		details: { code: 'internal' },
 		message: expect.not.stringContaining('users/kim')
 	})
+})
+
+it('forbids caching of the response', async () => {
+	const headers = new Map()
+
+	await createCallable(async () => 'token').run({ rawRequest: { res: headers } })
+
+	expect(headers.get('Cache-Control')).toBe('no-store')
 })

@@ -49,6 +49,8 @@ export function createCallable(
 	handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>
 ): Callable {
 	return onCall({ region: FUNCTIONS_REGION }, async request => {
+		// iOS may otherwise keep the response in its disk cache, outside the encrypted storage.
+		request.rawRequest.res?.set('Cache-Control', 'no-store')
 		try {
 			return await handleRequest(request)
 		} catch (error) {
