@@ -1,7 +1,6 @@
 import type { ApiInput } from '@core/api/operations'
 import { type Cursor, type Page, type PageRequest, toPage } from '@core/api/page'
 import type { Club, ClubMember } from '@core/community/club'
-import type { Profile } from '@core/directory/profile'
 import { LIMITS } from '@core/limits'
 
 import type { RequestContext } from '../platform/context'
@@ -9,6 +8,7 @@ import { findRecord, findRecords, getRecord, readPage } from '../platform/docume
 import {
 	type ClubMembership,
 	type ClubRecord,
+	LISTED_CLUB_FIELDS,
 	getClubReference,
 	getMembershipPath,
 	toClub
@@ -35,7 +35,7 @@ export async function searchClubs(
 	const clubs = firestore
 		.collection('clubs')
 		.where('memberCount', '>', 0)
-		.select('name', 'description', 'topic', 'isStudentClub', 'memberCount', 'ownerId')
+		.select(...LISTED_CLUB_FIELDS)
 	const request: PageRequest = { orderBy: { memberCount: 'desc' }, cursor }
 	const { items, nextCursor } = await (phrase === ''
 		? readPage<ClubRecord>(clubs, request)
@@ -76,12 +76,15 @@ export async function listMyClubs(
 
 	const clubs = await findRecords<ClubRecord>(
 		firestore,
-		items.map(({ clubId }) => `clubs/${clubId}`)
+		items.map(({ clubId }) => `clubs/${clubId}`),
+		LISTED_CLUB_FIELDS
 	)
 	return { items: clubs.flatMap(club => (club ? toClub(context, club, true) : [])), nextCursor }
 }
 
-function toClubMember(profile: Profile, { ownerId }: ClubRecord): ClubMember {
+type MemberProfile = Omit<ClubMember, 'isOwner'>
+
+function toClubMember(profile: MemberProfile, { ownerId }: ClubRecord): ClubMember {
 	const { id, name, role, specialty, school, affiliation, photoPath } = profile
 	return { id, name, role, specialty, school, affiliation, photoPath, isOwner: id === ownerId }
 }
@@ -96,9 +99,10 @@ export async function listClubMembers(
 		getRecord<ClubRecord>(reference),
 		readPage<ClubMembership>(reference.collection('clubMembers'), { orderBy: {}, cursor })
 	])
-	const profiles = await findRecords<Profile>(
+	const profiles = await findRecords<MemberProfile>(
 		firestore,
-		items.map(({ userId }) => `profiles/${userId}`)
+		items.map(({ userId }) => `profiles/${userId}`),
+		['name', 'role', 'specialty', 'school', 'affiliation', 'photoPath']
 	)
 	return {
 		items: profiles.flatMap(profile => (profile ? toClubMember(profile, club) : [])),

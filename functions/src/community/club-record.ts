@@ -12,6 +12,16 @@ export interface ClubRecord extends Omit<Club, 'isMember' | 'isOwner'> {
 	createdAt: number
 }
 
+/** Leaves out `searchTerms`, which is several times the size of the description. */
+export const LISTED_CLUB_FIELDS: (keyof ClubRecord)[] = [
+	'name',
+	'description',
+	'topic',
+	'isStudentClub',
+	'memberCount',
+	'ownerId'
+]
+
 /** `clubs/{clubId}/clubMembers/{userId}`. */
 export interface ClubMembership {
 	clubId: string

@@ -8,9 +8,11 @@ import { type AttributeContent, loadAttributions } from './authors'
 import type { ClubRecord } from './club-record'
 import type { ListedPost } from './post-record'
 
+type NamedClub = Pick<ClubRecord, 'id' | 'name'>
+
 interface PostRelations {
 	attributeContent: AttributeContent
-	clubs: (ClubRecord | null)[]
+	clubs: (NamedClub | null)[]
 	images: PostImage[]
 }
 
@@ -23,9 +25,10 @@ export async function loadPostRelations(
 	const clubIds = new Set(posts.flatMap(post => getBoard(post.boardId).clubId ?? []))
 	const [attributeContent, clubs, images] = await Promise.all([
 		loadAttributions(context, posts),
-		findRecords<ClubRecord>(
+		findRecords<NamedClub>(
 			context.firestore,
-			[...clubIds].map(clubId => `clubs/${clubId}`)
+			[...clubIds].map(clubId => `clubs/${clubId}`),
+			['name']
 		),
 		Promise.all(
 			imagePaths.map(async path => ({

@@ -19,9 +19,10 @@ export async function listDeletionRequests(
 			cursor
 		}
 	)
-	const users = await findRecords<User>(
+	const users = await findRecords<Pick<User, 'name' | 'email'>>(
 		firestore,
-		page.items.map(({ userId }) => `users/${userId}`)
+		page.items.map(({ userId }) => `users/${userId}`),
+		['name', 'email']
 	)
 	const items = page.items.map(({ shouldEraseContent, ...request }, index) => {
 		const user = users[index]

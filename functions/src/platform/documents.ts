@@ -36,13 +36,19 @@ export async function getRecord<Item>(
 	return record
 }
 
-/** Reads `paths` in one round trip. The result has the same order, with null for an absent document. */
+/**
+ * Reads `paths` in one round trip. The result has the same order, with null for an absent document.
+ * Pass `fieldMask` for users and profiles, whose search terms are most of their size.
+ */
 export async function findRecords<Item>(
 	firestore: Firestore,
-	paths: string[]
+	paths: string[],
+	fieldMask?: (keyof Item & string)[]
 ): Promise<(Item | null)[]> {
 	if (paths.length === 0) return []
-	const snapshots = await firestore.getAll(...paths.map(path => firestore.doc(path)))
+	const snapshots = await firestore.getAll(...paths.map(path => firestore.doc(path)), {
+		fieldMask
+	})
 	return snapshots.map(snapshot => (snapshot.exists ? toRecord<Item>(snapshot) : null))
 }
 
