@@ -11,7 +11,7 @@ import { getDeviceKeyName } from '@/libs/device/key-store'
 import { createEmulatorClients } from '@dev/emulator-clients'
 import type { FakePushGateway } from '@dev/fakes/fake-push-gateway'
 import { webCryptoCipher } from '@dev/fakes/web-crypto-cipher'
-import { LOOPBACK_HOST } from '@dev/ports'
+import { LOOPBACK_HOST, getPorts } from '@dev/ports'
 import { DEV_PROJECT_ID } from '@dev/project-id'
 
 import type { TestAccount } from './accounts'
@@ -34,10 +34,12 @@ export interface TestDevice {
 	restart(): Promise<void>
 }
 
-export async function createTestDevice(): Promise<TestDevice> {
+export async function createTestDevice(
+	backend = { projectId: DEV_PROJECT_ID, ports: getPorts() }
+): Promise<TestDevice> {
 	// The SDK logs each failed connection and refused write, which tests cause on purpose.
 	setLogLevel('silent')
-	const network = await startDeviceNetwork()
+	const network = await startDeviceNetwork(backend.ports)
 	const storage = createDeviceStorage()
 	// Auth keeps its in-memory sign-in under the app's name, so the next process finds it.
 	const appName = createId()
@@ -54,6 +56,7 @@ export async function createTestDevice(): Promise<TestDevice> {
 		const firebase = createEmulatorClients({
 			host: LOOPBACK_HOST,
 			ports: network.ports,
+			projectId: backend.projectId,
 			persistence: inMemoryPersistence,
 			appName
 		})
@@ -73,7 +76,7 @@ export async function createTestDevice(): Promise<TestDevice> {
 		await waitUntil(() => pendingEncryptionCount === 0)
 		await auth.authStateReady()
 		await deleteApp(auth.app)
-		// Without the SDK's closing request, the emulator keeps evaluating this device's listeners.
+		// The SDK's closing request makes the proxy remove this device's listeners from the emulator.
 		await network.firestore.waitForIdle()
 	}
 

@@ -1,17 +1,17 @@
 import { createFakeNetworkMonitor } from '@dev/fakes/fake-network-monitor'
 import { getPorts } from '@dev/ports'
 
+import { removeAbandonedListeners } from './abandoned-listeners'
 import { startLoopbackProxy } from './loopback-proxy'
 
 export type DeviceNetwork = Awaited<ReturnType<typeof startDeviceNetwork>>
 
 /** One device's route to the emulators. A fault on a single proxy leaves `monitor` connected. */
-export async function startDeviceNetwork() {
-	const ports = getPorts()
+export async function startDeviceNetwork(ports = getPorts()) {
 	const monitor = createFakeNetworkMonitor()
 	const [auth, firestore, functions] = await Promise.all([
 		startLoopbackProxy(ports.auth),
-		startLoopbackProxy(ports.firestore),
+		startLoopbackProxy(ports.firestore, removeAbandonedListeners(ports.firestore)),
 		startLoopbackProxy(ports.functions)
 	])
 

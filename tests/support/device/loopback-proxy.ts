@@ -14,6 +14,8 @@ export interface LoopbackProxy {
 	port: number
 	/** Closes the open connections once. New ones succeed. */
 	dropConnections(): void
+	/** Discards the next request that matches `requestPattern`, and leaves its connection open. */
+	stallNextRequest(requestPattern: RegExp): void
 	/** Closes the open connections and every new one. */
 	refuseConnections(): void
 	/**
@@ -27,25 +29,42 @@ export interface LoopbackProxy {
 	waitForIdle(): Promise<void>
 }
 
-/** A TCP proxy between one device and the emulator on `targetPort`. */
-export async function startLoopbackProxy(targetPort: number): Promise<LoopbackProxy> {
+/**
+ * A TCP proxy between one device and the emulator on `targetPort`. Before each chunk is forwarded,
+ * `inspectRequest` gets what its connection has sent so far.
+ */
+export async function startLoopbackProxy(
+	targetPort: number,
+	inspectRequest?: (requestText: string) => Promise<void>
+): Promise<LoopbackProxy> {
 	const clientSockets = new Set<Socket>()
 	let isRefusing = false
 	let isLosingResponses = false
 	let lossPattern: RegExp | null = null
+	let stallPattern: RegExp | null = null
 
 	function forwardConnection(client: Socket) {
 		const target = connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true })
+		let requestText = ''
+		let forwarding = Promise.resolve()
 		clientSockets.add(client)
 
 		client.on('data', chunk => {
+			if (stallPattern?.test(chunk.toString())) {
+				stallPattern = null
+				return
+			}
 			if (lossPattern?.test(chunk.toString())) isLosingResponses = true
-			target.write(chunk)
+			forwarding = forwarding.then(async () => {
+				requestText += chunk
+				await inspectRequest?.(requestText)
+				target.write(chunk)
+			})
 		})
 		client.on('error', () => client.destroy())
 		client.on('close', () => {
 			clientSockets.delete(client)
-			target.destroySoon()
+			void forwarding.then(() => target.destroySoon())
 		})
 		target.on('data', chunk =>
 			isLosingResponses ? client.resetAndDestroy() : client.write(chunk)
@@ -70,6 +89,9 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
 	return {
 		port: (server.address() as AddressInfo).port,
 		dropConnections,
+		stallNextRequest(requestPattern) {
+			stallPattern = requestPattern
+		},
 		refuseConnections() {
 			isRefusing = true
 			dropConnections()
