@@ -2,6 +2,7 @@ import { type Firestore, disableNetwork, enableNetwork } from 'firebase/firestor
 import { type StoreApi, createStore } from 'zustand/vanilla'
 
 import { ApiError } from '@core/api/api-error'
+import { REQUEST_TIMEOUT_MS } from '@core/async/timers'
 
 import type { NetworkMonitor } from '@/libs/device/network-monitor'
 
@@ -50,4 +51,18 @@ export function monitorConnection(
 	})
 	signal.addEventListener('abort', unsubscribe)
 	return connection
+}
+
+const streamRestartTimes = new WeakMap<Firestore, number>()
+
+/**
+ * The SDK can wait for minutes on a stream that died silently, and queues every retry behind it.
+ * Requests that time out together cause one restart.
+ */
+export function restartStreams(connection: Connection, firestore: Firestore): void {
+	const elapsedMs = performance.now() - (streamRestartTimes.get(firestore) ?? -Infinity)
+	if (elapsedMs < REQUEST_TIMEOUT_MS || !connection.getState().isNetworkConnected) return
+	streamRestartTimes.set(firestore, performance.now())
+	void disableNetwork(firestore)
+	void enableNetwork(firestore)
 }

@@ -7,6 +7,7 @@ import { type Conversation, getKeyReference } from '@core/messaging/conversation
 import { sealEnvelope } from '@core/messaging/envelope'
 import { buildMessageFields, getMessagePath } from '@core/messaging/message'
 
+import { restartStreams } from '../connection/connection.service'
 import { getKeyBytes } from './keyring'
 import type { DeliveryScope } from './messenger'
 import type { OutboxEntry } from './outbox-entry'
@@ -17,7 +18,7 @@ async function writeMessage(
 	conversation: Conversation,
 	{ id, content, upload }: OutboxEntry
 ): Promise<void> {
-	const { firestore, userId: senderId } = scope.session
+	const { connection, firestore, signal, userId: senderId } = scope.session
 	const conversationId = conversation.id
 
 	scope.contactKeys.assertTrustedKeys(conversation.keyVersions)
@@ -34,7 +35,12 @@ async function writeMessage(
 		shooterBatchId: null
 	})
 	const reference = doc(firestore, getMessagePath({ conversationId, messageId: id }))
-	await applyTimeout(setDoc(reference, { ...fields, sentAt: serverTimestamp() }))
+	try {
+		await applyTimeout(setDoc(reference, { ...fields, sentAt: serverTimestamp() }))
+	} catch (error) {
+		if (isConnectionError(error) && !signal.aborted) restartStreams(connection, firestore)
+		throw error
+	}
 }
 
 async function deliverToConversation(

@@ -1,9 +1,11 @@
+import { REQUEST_TIMEOUT_MS } from '@core/async/timers'
+
 import { sendMessage } from '@/services/messaging/send.service'
 import { getUploadReference } from '@functions/media/upload-record'
 
 import { listStoredMessages, startPair } from '@tests/support/messaging'
 import { createPickedImage } from '@tests/support/uploads'
-import { waitUntil } from '@tests/support/wait-until'
+import { WAIT_TIMEOUT_MS, waitUntil } from '@tests/support/wait-until'
 
 let context, sender, recipient, conversationId
 
@@ -16,7 +18,10 @@ function queuePhoto() {
 }
 
 async function listDeliveredIds() {
-	await waitUntil(() => sender.listUnsent().every(({ failure }) => failure))
+	await waitUntil(
+		() => sender.listUnsent().every(({ failure }) => failure),
+		REQUEST_TIMEOUT_MS + WAIT_TIMEOUT_MS
+	)
 	return (await listStoredMessages(context, conversationId)).map(({ id }) => id)
 }
 
@@ -30,6 +35,15 @@ it('retries a message that rules refused for a transient reason', async () => {
 	const messageId = await queuePhoto()
 
 	expect(await listDeliveredIds()).toEqual([messageId])
+})
+
+it('sends on a new stream after the open one goes silent', async () => {
+	const firstId = await sender.deliverText(conversationId, 'before')
+	sender.device.network.firestore.stallNextRequest(/ciphertext/)
+
+	const secondId = await sender.queueText(conversationId, 'after')
+
+	expect(await listDeliveredIds()).toEqual([firstId, secondId])
 })
 
 it('keeps a text behind a photo that is still being encrypted', async () => {
