@@ -8,6 +8,7 @@ import { getUserSearchTerms } from '@core/members/user-search'
 
 import { setVerifiedClaim } from '../account/auth-user'
 import { readProfileDetails, writeProfile } from '../directory/profile-store'
+import { closeRecruiterPostings } from '../jobs/close-recruiter-postings'
 import { deleteUploads } from '../media/upload-removal'
 import { appendAuditEntry } from '../moderation/audit-log'
 import { sendPush } from '../notifications/send-push'
@@ -32,7 +33,15 @@ function getUserChanges(
 	const { name, role, specialty, school } = credential
 	if (decision === 'approved') {
 		const searchTerms = getUserSearchTerms({ name, email: user.email })
-		return { name, searchTerms, role, specialty, school, verification: 'verified' }
+		return {
+			name,
+			searchTerms,
+			role,
+			specialty,
+			school,
+			verification: 'verified',
+			...(role === 'student' && { isRecruiter: false, recruiterHospitalName: null })
+		}
 	}
 	// A member whose new credential is rejected stays verified under the previous one.
 	return user.verification === 'verified' ? {} : { verification: 'rejected' }
@@ -43,7 +52,7 @@ async function commitDecision(
 	context: RequestContext,
 	transaction: Transaction,
 	{ credentialId, decision, rejectReason }: DecisionRequest
-): Promise<{ user: User; imagePaths: string[] } | null> {
+): Promise<{ user: User; imagePaths: string[]; hasLostRecruiterRights: boolean } | null> {
 	const { caller, firestore } = context
 	const credentialReference = firestore.doc(`credentials/${credentialId}`)
 	const credential = await getRecord<Credential>(credentialReference, transaction)
@@ -85,7 +94,8 @@ async function commitDecision(
 		reason: rejectReason,
 		subjectUserId: user.id
 	})
-	return { user, imagePaths }
+	const hasLostRecruiterRights = user.isRecruiter && userChanges.isRecruiter === false
+	return { user, imagePaths, hasLostRecruiterRights }
 }
 
 async function decideCredential(context: RequestContext, request: DecisionRequest): Promise<void> {
@@ -95,6 +105,7 @@ async function decideCredential(context: RequestContext, request: DecisionReques
 	if (!result) return
 
 	await Promise.all([
+		result.hasLostRecruiterRights && closeRecruiterPostings(context, result.user.id),
 		deleteUploads(context, result.imagePaths),
 		sendUserMail(context, result.user, request.mail),
 		sendPush(context, [result.user.id], {

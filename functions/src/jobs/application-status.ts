@@ -1,3 +1,5 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore'
+
 import type { User } from '@core/account/user'
 import { ApiError } from '@core/api/api-error'
 import type { ApiInput } from '@core/api/operations'
@@ -12,7 +14,7 @@ import {
 	getNextStatuses
 } from '@core/jobs/application'
 
-import type { RequestContext } from '../platform/context'
+import type { RequestContext, ServerContext } from '../platform/context'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import { createCountsBatch } from './applicant-counts'
 import { APPLICATION_STATUS_MAIL } from './jobs-mail'
@@ -29,6 +31,30 @@ function isParty(caller: User, party: ApplicationParty, application: Application
 	return party === 'applicant' || application.hospitalName === caller.recruiterHospitalName
 }
 
+/** Fails with a write conflict if the application has changed since `snapshot` was read. */
+export async function writeStatusChange(
+	context: ServerContext,
+	snapshot: DocumentSnapshot,
+	{ status, note }: StatusChange
+): Promise<void> {
+	const {
+		status: previousStatus,
+		history,
+		postingId,
+		resumeSnapshot
+	} = toRecord<Application>(snapshot)
+	const now = context.getTime()
+	const changes: Partial<Application> = {
+		status,
+		history: [...history, { status, note, changedAt: now }],
+		resumeSnapshot: status === 'withdrawn' ? null : resumeSnapshot,
+		updatedAt: now
+	}
+	await createCountsBatch(context.firestore, postingId, { [previousStatus]: -1, [status]: 1 })
+		.update(snapshot.ref, changes, { lastUpdateTime: snapshot.updateTime })
+		.commit()
+}
+
 /** Resolves to false when the change is already stored, as after a lost response. */
 async function commitStatusChange(
 	context: RequestContext,
@@ -41,7 +67,7 @@ async function commitStatusChange(
 	if (!snapshot.exists || !isParty(caller, party, application))
 		throw new ApiError('not-found', `The caller is not the ${party} of id=${snapshot.id}`)
 
-	const { status: previousStatus, history, resumeSnapshot } = application
+	const { status: previousStatus, history } = application
 	if (previousStatus === status && history.at(-1)?.note === note) return false
 	if (!getNextStatuses(previousStatus, party).includes(status)) {
 		throw new ApiError(
@@ -50,16 +76,7 @@ async function commitStatusChange(
 		)
 	}
 
-	const now = context.getTime()
-	const changes: Partial<Application> = {
-		status,
-		history: [...history, { status, note, changedAt: now }],
-		resumeSnapshot: status === 'withdrawn' ? null : resumeSnapshot,
-		updatedAt: now
-	}
-	await createCountsBatch(firestore, postingId, { [previousStatus]: -1, [status]: 1 })
-		.update(snapshot.ref, changes, { lastUpdateTime: snapshot.updateTime })
-		.commit()
+	await writeStatusChange(context, snapshot, request)
 	return true
 }
 

@@ -10,6 +10,7 @@ import {
 } from '@core/jobs/posting'
 import { getSeoulDate } from '@core/time/seoul-date'
 
+import { assertNotBanned } from '../moderation/posting-ban'
 import type { RequestContext } from '../platform/context'
 import { getRecord } from '../platform/documents'
 import { commitPostingClosure, findOwnPosting, getOwnPosting, writePosting } from './posting-store'
@@ -68,11 +69,12 @@ export function savePostingDraft(
 	})
 }
 
-export function publishPosting(
+export async function publishPosting(
 	context: RequestContext,
 	{ postingId, details }: ApiInput<'publishPosting'>
 ): Promise<void> {
-	return replaceOwnPosting(context, postingId, (previous, metadata) => {
+	await assertNotBanned(context)
+	await replaceOwnPosting(context, postingId, (previous, metadata) => {
 		const { updatedAt } = metadata
 		if (previous?.status === 'closed')
 			throw new ApiError('posting-closed', `postingId=${postingId} has status=closed`)

@@ -6,9 +6,9 @@ import { getResumePath } from '@core/jobs/resume'
 
 import type { ServerContext } from '../platform/context'
 import { deleteMatches, processInBatches } from '../platform/documents'
-import { retryOnConflict } from '../platform/retry-on-conflict'
 import { createCountsBatch } from './applicant-counts'
 import { queryRecruiterPostings, removePosting } from './posting-store'
+import { processApplications } from './process-applications'
 
 // The other party can still change an application, hence the `lastUpdateTime` preconditions.
 
@@ -27,18 +27,6 @@ async function eraseRecruiterNotes(reference: DocumentReference): Promise<void> 
 	if (!snapshot.exists) return
 	const history = toRecord<Application>(snapshot).history.map(entry => ({ ...entry, note: '' }))
 	await reference.update({ history }, { lastUpdateTime: snapshot.updateTime })
-}
-
-function processApplications(
-	firestore: Firestore,
-	{ field, userId }: { field: 'applicantId' | 'recruiterId'; userId: string },
-	attemptWrite: (reference: DocumentReference) => Promise<void>
-): Promise<void> {
-	return processInBatches(
-		firestore.collection('applications').where(field, '==', userId),
-		snapshots =>
-			Promise.all(snapshots.map(({ ref }) => retryOnConflict(() => attemptWrite(ref))))
-	)
 }
 
 function erasePosting(snapshot: QueryDocumentSnapshot): Promise<unknown> {

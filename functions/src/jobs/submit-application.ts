@@ -1,3 +1,7 @@
+import type { Firestore } from 'firebase-admin/firestore'
+
+import { hasRecruiterRights } from '@core/account/access'
+import type { User } from '@core/account/user'
 import { ApiError } from '@core/api/api-error'
 import type { ApiInput } from '@core/api/operations'
 import { type Application, getApplicationPath } from '@core/jobs/application'
@@ -13,6 +17,16 @@ import { createCountsBatch } from './applicant-counts'
 import { NEW_APPLICATION_MAIL } from './jobs-mail'
 import { notifyUser } from './notify-user'
 import { getPublishedPosting } from './posting-store'
+
+/** A posting stays open while its recruiter can cancel their deletion, but nobody reads its applications. */
+async function assertRecruiterAvailable(firestore: Firestore, recruiterId: string): Promise<void> {
+	const recruiter = await findRecord<User>(firestore.doc(`users/${recruiterId}`))
+	if (!recruiter || !hasRecruiterRights(recruiter))
+		throw new ApiError(
+			'recruiter-unavailable',
+			`recruiterId=${recruiterId} cannot receive applications`
+		)
+}
 
 async function createApplication(context: RequestContext, postingId: string): Promise<Application> {
 	const { caller, firestore } = context
@@ -35,6 +49,7 @@ async function createApplication(context: RequestContext, postingId: string): Pr
 			`userId=${caller.id} cannot apply to postingId=${postingId} with status=${posting.status}, deadline=${posting.deadline}`
 		)
 	}
+	await assertRecruiterAvailable(firestore, posting.recruiterId)
 	// A client writes the resume, and rules cannot check the entries of a list.
 	const resume = resumeContentSchema.safeParse(storedResume)
 	if (!resume.success)

@@ -4,6 +4,7 @@ import type { Credential } from '@core/credentials/credential'
 import { setVerifiedClaim } from '../account/auth-user'
 import { writeCredentialDecision } from '../credentials/write-credential-decision'
 import { closeRecruiterPostings } from '../jobs/close-recruiter-postings'
+import { withdrawOpenApplications } from '../jobs/withdraw-open-applications'
 import { deleteUploads } from '../media/upload-removal'
 import type { RequestContext } from '../platform/context'
 import { listRecords } from '../platform/documents'
@@ -51,6 +52,7 @@ export async function revokeVerification(
 	await Promise.all([
 		setVerifiedClaim(context, userId, false),
 		closeRecruiterPostings(context, userId),
+		withdrawOpenApplications(context, userId),
 		deleteUploads(context, imagePaths)
 	])
 }

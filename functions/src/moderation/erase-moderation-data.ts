@@ -15,7 +15,7 @@ async function deleteCase(context: ServerContext, caseId: string): Promise<void>
 	await context.firestore.doc(`reportCases/${caseId}`).delete()
 }
 
-/** Deletes the copies of the user's profile and messages, and unlinks every other moderation record. */
+/** Deletes the copies of the user's profile, messages and postings, and unlinks every other moderation record. */
 export async function eraseModerationData(context: ServerContext, userId: string): Promise<void> {
 	const { firestore } = context
 	const cases = firestore.collection('reportCases')
@@ -25,7 +25,9 @@ export async function eraseModerationData(context: ServerContext, userId: string
 		Promise.all(
 			snapshots.map(snapshot => {
 				// Other content can outlive the account, and its open reports still need a decision.
-				const isContentErased = ['profile', 'message'].includes(snapshot.get('target.type'))
+				const isContentErased = ['profile', 'message', 'posting'].includes(
+					snapshot.get('target.type')
+				)
 				const needsDecision = snapshot.get('status') === 'open' && !isContentErased
 				// A case that disappeared on the day of a deletion would identify an anonymous author.
 				return needsDecision || snapshot.get('isAnonymous')
