@@ -14,7 +14,8 @@ export interface AnonymousAuthor {
 	anonHandle: number
 }
 
-export type Author = NamedAuthor | AnonymousAuthor | { kind: 'deleted' }
+/** `unavailable` does not tell a suspension from a revoked verification or a pending deletion. */
+export type Author = NamedAuthor | AnonymousAuthor | { kind: 'deleted' | 'unavailable' }
 
 export interface PostImage {
 	/** The cache key, since `url` is signed and changes. */

@@ -4,6 +4,7 @@ export const directoryStrings = defineStrings({
 	en: {
 		roles: { doctor: 'Doctor', student: 'Medical student', staff: 'Hospital staff' },
 		deletedMember: 'deleted member',
+		unavailableMember: 'unavailable member',
 		verified: 'Verified',
 		selfReported: 'Self-reported',
 		fields: {
@@ -41,6 +42,7 @@ export const directoryStrings = defineStrings({
 	ko: {
 		roles: { doctor: '의사', student: '의대생', staff: '병원 채용 담당자' },
 		deletedMember: '탈퇴한 회원',
+		unavailableMember: '볼 수 없는 회원',
 		verified: '인증됨',
 		selfReported: '본인 입력',
 		fields: {

@@ -11,7 +11,7 @@ const HANDLE_TONES: Tone[] = ['primary', 'info', 'success', 'warning', 'danger']
 
 export function AuthorAvatar({ author, size }: { author: Author; size: number }): ReactElement {
 	if (author.kind === 'named') return <MemberAvatar member={author} size={size} />
-	if (author.kind === 'deleted') return <Avatar icon={UserRoundX} tone='neutral' size={size} />
+	if (author.kind !== 'anonymous') return <Avatar icon={UserRoundX} tone='neutral' size={size} />
 
 	const tone = HANDLE_TONES[(author.anonHandle - 1) % HANDLE_TONES.length]
 	return <Avatar icon={VenetianMask} tone={tone} size={size} />

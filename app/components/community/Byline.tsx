@@ -22,13 +22,14 @@ export function Byline({ content, isStacked = false }: BylineProps): ReactElemen
 	const { getAuthorName } = useCommunityNames()
 	const { author, isOwn, isPostAuthor, isEdited, createdAt } = content
 	const time = useFormat().formatRelativeTime(createdAt)
+	const isAuthorAbsent = author.kind === 'deleted' || author.kind === 'unavailable'
 
 	return (
 		<View className='flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5'>
 			<Text
 				variant='secondary'
 				weight='semibold'
-				tone={author.kind === 'deleted' ? 'muted' : 'default'}
+				tone={isAuthorAbsent ? 'muted' : 'default'}
 				numberOfLines={1}
 				className='max-w-full'
 			>

@@ -18,7 +18,7 @@ export function useCommunityNames(): CommunityNames {
 		getAuthorName(author) {
 			if (author.kind === 'anonymous')
 				return t('author.anonHandle', { anonHandle: author.anonHandle })
-			return author.kind === 'named' ? author.name : t('directory:deletedMember')
+			return author.kind === 'named' ? author.name : t(`directory:${author.kind}Member`)
 		},
 		getBoardName(boardId, clubName) {
 			const board = getBoard(boardId)

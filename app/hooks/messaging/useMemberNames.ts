@@ -15,7 +15,7 @@ export function useMemberNames(userIds: string[]): string[] {
 	})
 
 	return queries.map(({ data: profile, isError }) => {
-		if (profile === null) return t('directory:deletedMember')
+		if (profile === null) return t('directory:unavailableMember')
 		return profile?.name ?? (isError ? t('unknownMember') : '')
 	})
 }

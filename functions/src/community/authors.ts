@@ -38,9 +38,10 @@ export async function loadAttributions(
 	const namedContents = contents.filter(content => !content.isAnonymous)
 	const authorIds = [...new Set(namedContents.flatMap(content => content.authorId ?? []))]
 	const [profiles, blocks] = await Promise.all([
-		findRecords<Profile>(
+		findRecords<Pick<Profile, 'id' | 'name' | 'photoPath'>>(
 			firestore,
-			authorIds.map(id => `profiles/${id}`)
+			authorIds.map(id => `profiles/${id}`),
+			['name', 'photoPath']
 		),
 		findRecords<UserBlock>(
 			firestore,
@@ -67,7 +68,7 @@ export async function loadAttributions(
 						name: profile.name,
 						photoPath: profile.photoPath
 					}
-				: { kind: 'deleted' },
+				: { kind: authorId === null ? 'deleted' : 'unavailable' },
 			isOwn,
 			isAuthorBlocked: blocks.some(block => block?.id === authorId)
 		}

@@ -3,6 +3,7 @@ import { communityContract } from '@core/community/community.contract'
 
 import { eraseCommunityData } from '@functions/community/erase-community-data'
 
+import { createModerator } from '@tests/support/accounts'
 import {
 	FIELD_BOARD_ID,
 	blockMember,
@@ -286,6 +287,18 @@ describe("the author's account", () => {
 		await eraseCommunityData(context, author.id, { shouldEraseContent: false })
 
 		expect((await reader.callApi('getPost', { postId })).author).toEqual({ kind: 'deleted' })
+	})
+
+	it('does not call a suspended author deleted', async () => {
+		const { context, author, reader } = await createCommunity()
+		const postId = await createPost(author)
+		const moderator = await createModerator(context)
+
+		await moderator.callApi('suspendMember', { userId: author.id, reason: 'Harassment' })
+
+		expect((await reader.callApi('getPost', { postId })).author).toEqual({
+			kind: 'unavailable'
+		})
 	})
 
 	it('anonymity: an anonymous thread looks the same before and after a deletion', async () => {

@@ -47,7 +47,7 @@ function BlockedMemberCard({ block }: { block: UserBlock }): ReactElement {
 	const { unblockUser } = useUserBlock(block.id)
 	const profile = useProfileQuery(block.id).data
 	const name =
-		profile === null ? t('directory:deletedMember') : (profile?.name ?? t('common:loading'))
+		profile === null ? t('directory:unavailableMember') : (profile?.name ?? t('common:loading'))
 
 	return (
 		<RowGroup>
