@@ -16,6 +16,9 @@ function printProgress(queuedCount) {
 it.each(SEEDS)(
 	'soak with seed %d: 1,000 messages among 10 clients arrive once, in order and for exactly their readers',
 	async seed => {
+		// The server logs each transient failure, which a client then retries.
+		jest.spyOn(console, 'error').mockImplementation()
+
 		const result = await runSoak(
 			{
 				seed,

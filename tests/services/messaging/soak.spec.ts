@@ -1,6 +1,9 @@
 import { runSoak } from '@tests/support/soak/run-soak'
 
 it('soak: 40 messages among 4 clients arrive once, in order and for exactly their readers', async () => {
+	// The server logs each transient failure, which a client then retries.
+	jest.spyOn(console, 'error').mockImplementation()
+
 	const result = runSoak({
 		seed: 1,
 		clientCount: 4,

@@ -2,9 +2,14 @@ import { waitForDelay } from '@core/async/timers'
 
 import { replaceDevice } from '../accounts'
 import type { DeviceNetwork } from '../device/device-network'
-import { startClient } from '../messaging'
 import { createAccessLog } from './access-log'
-import { type SoakMember, type SoakState, attachClient, drainOutbox } from './soak-state'
+import {
+	type SoakMember,
+	type SoakState,
+	attachClient,
+	drainOutbox,
+	startSoakClient
+} from './soak-state'
 
 const FAULT_DURATION_MS = 800
 /** Long enough for a request to leave the device, and usually too short for its response. */
@@ -40,7 +45,7 @@ async function changeDevice(state: SoakState, member: SoakMember) {
 	oldDevice.activity.toggleAccess(startedAt)
 	activity.toggleAccess(startedAt)
 	member.devices.push({ account, activity })
-	await attachClient(member, await startClient(account))
+	await attachClient(member, await startSoakClient(state, account))
 }
 
 /** Changes the sender's membership where it can, so that the change races with their message. */
