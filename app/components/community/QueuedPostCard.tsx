@@ -4,7 +4,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useDynamicTranslation } from '@core/hooks/useDynamicTranslation'
+import { ApiError } from '@core/api/api-error'
+import { useErrorMessage } from '@core/hooks/useErrorMessage'
 
 import { Badge, Button, Card, Spinner, Text } from '@/components/ui'
 import { usePostQueue } from '@/hooks/community/usePostQueue'
@@ -20,11 +21,13 @@ const STATUS_BADGES = {
 
 export function QueuedPostCard({ post }: { post: QueuedPost }): ReactElement {
 	const { t } = useTranslation(['community', 'common'])
-	const translate = useDynamicTranslation()
+	const getErrorMessage = useErrorMessage()
 	const navigation = useAppNavigation()
 	const confirm = useConfirm()
 	const queue = usePostQueue()
 	const { status, failure } = post
+	const error =
+		failure && new ApiError(failure.code, `postId=${post.id} was refused`, failure.parameters)
 
 	async function discardPost(): Promise<void> {
 		const isConfirmed = await confirm({
@@ -47,9 +50,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactElement {
 			{status !== 'sending' && (
 				<>
 					<Text variant='secondary' tone='muted'>
-						{failure
-							? translate(`errors:${failure.code}`, failure.parameters)
-							: t('queue.waitingMessage')}
+						{error ? getErrorMessage(error) : t('queue.waitingMessage')}
 					</Text>
 					<View className='-mb-1 flex-row flex-wrap gap-x-2'>
 						{failure && (
