@@ -1,10 +1,9 @@
 import { getFieldBoardId } from '@core/community/board'
 import { createId } from '@core/id'
 
-import { getImageBytes } from '@/libs/image/picked-image'
 import { startPostQueue } from '@/services/community/post-queue'
+import { readPostUpload, stagePostUpload } from '@/services/community/post-upload'
 import { discardUnusedUploads, getPostDraftKey } from '@/services/community/unsent-posts'
-import { readStagedFile, stageUpload } from '@/services/media/upload.service'
 
 import { createVerifiedDoctor } from '@tests/support/accounts'
 import { FIELD_BOARD_ID } from '@tests/support/community'
@@ -16,7 +15,7 @@ import { waitUntil } from '@tests/support/wait-until'
 let author, device, session, queue, post
 
 function stageImage() {
-	return stageUpload(session, 'post', getImageBytes(createPickedImage()))
+	return stagePostUpload(session, createPickedImage())
 }
 
 function waitForStatuses(statuses) {
@@ -68,6 +67,28 @@ it('publishes after a restart what was queued offline', async () => {
 	)
 })
 
+it('holds no readable photo on disk while a post waits', async () => {
+	const { keyValueStore } = device.dependencies
+	device.network.setAirplaneMode(true)
+
+	await queue.enqueuePost(post)
+	await waitForStatuses(['waiting'])
+
+	const keys = await keyValueStore.getAllKeys()
+	const storedValues = await Promise.all(keys.map(key => keyValueStore.getItem(key)))
+	expect(storedValues).not.toContain(createPickedImage().base64)
+})
+
+it('publishes the photo as it was picked', async () => {
+	await queue.enqueuePost(post)
+	await waitForStatuses([])
+
+	const [{ thumbnail }] = await listPublishedPosts()
+
+	const bytes = await author.context.mediaStore.readObject(thumbnail.path)
+	expect(Buffer.from(bytes).toString('base64')).toBe(createPickedImage().base64)
+})
+
 it('publishes once when the response is lost', async () => {
 	device.network.functions.loseResponses(/createPost/)
 	await queue.enqueuePost(post)
@@ -97,7 +118,7 @@ it('leaves nothing of a discarded post on the device', async () => {
 
 	expect(await session.storage.listKeys('unsentPost')).toEqual([])
 	expect(queue.store.getState().posts).toEqual([])
-	await expect(readStagedFile(session, post.uploads[0])).rejects.toMatchObject({
+	await expect(readPostUpload(session, post.uploads[0])).rejects.toMatchObject({
 		code: 'staged-file-missing'
 	})
 })
@@ -108,6 +129,6 @@ it("deletes a removed photo's file, and keeps the draft's", async () => {
 
 	await discardUnusedUploads(session, uploads)
 
-	const reads = await Promise.allSettled(uploads.map(upload => readStagedFile(session, upload)))
+	const reads = await Promise.allSettled(uploads.map(upload => readPostUpload(session, upload)))
 	expect(reads.map(({ status }) => status)).toEqual(['fulfilled', 'rejected'])
 })

@@ -1,7 +1,8 @@
 import type { PostImage } from '@core/community/post'
 
-import { type StagedUpload, uploadStagedFile } from '../media/upload.service'
+import { uploadBytes } from '../media/upload.service'
 import type { Session } from '../session/session'
+import { type PostUpload, readPostUpload } from './post-upload'
 import type { UnsentPost } from './unsent-posts'
 
 export interface PostEdit extends UnsentPost {
@@ -9,12 +10,18 @@ export interface PostEdit extends UnsentPost {
 	keptImages: PostImage[]
 }
 
-export function uploadPostImages(
+export async function uploadPostImages(
 	session: Session,
-	uploads: StagedUpload[],
+	uploads: PostUpload[],
 	signal?: AbortSignal
 ): Promise<string[]> {
-	return Promise.all(uploads.map(upload => uploadStagedFile(session, upload, { signal })))
+	const attempts = uploads.map(async upload => {
+		const bytes = await readPostUpload(session, upload)
+		return uploadBytes(session, 'post', { uploadId: upload.uploadId, bytes }, { signal })
+	})
+	// An attempt that outlived a failed one would delete the file of the caller's retry.
+	await Promise.allSettled(attempts)
+	return Promise.all(attempts)
 }
 
 export async function savePostEdit(

@@ -1,12 +1,12 @@
-import { type StagedUpload, discardStagedUpload } from '../media/upload.service'
 import type { Session } from '../session/session'
+import { type PostUpload, discardPostUpload } from './post-upload'
 
 /** A post that exists only on this device: a draft, or an entry of the queue. */
 export interface UnsentPost {
 	title: string
 	body: string
 	isAnonymous: boolean
-	uploads: StagedUpload[]
+	uploads: PostUpload[]
 }
 
 const UNSENT_KEY_PREFIX = 'unsentPost:'
@@ -26,15 +26,12 @@ export async function readUnsentPosts<Post extends UnsentPost>(
 }
 
 /** Deletes the staged file of each of `uploads` that no draft and no queued post holds. */
-export async function discardUnusedUploads(
-	session: Session,
-	uploads: StagedUpload[]
-): Promise<void> {
+export async function discardUnusedUploads(session: Session, uploads: PostUpload[]): Promise<void> {
 	const posts = await readUnsentPosts(session)
-	const usedPaths = new Set(posts.flatMap(post => post.uploads.map(upload => upload.path)))
+	const usedIds = new Set(posts.flatMap(post => post.uploads.map(upload => upload.uploadId)))
 	await Promise.all(
 		uploads
-			.filter(upload => !usedPaths.has(upload.path))
-			.map(upload => discardStagedUpload(session, upload))
+			.filter(upload => !usedIds.has(upload.uploadId))
+			.map(upload => discardPostUpload(session, upload))
 	)
 }

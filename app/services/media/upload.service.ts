@@ -47,6 +47,13 @@ export async function stageUpload(
 	return upload
 }
 
+export function createMissingFileError(uploadId: string, cause: unknown): ApiError {
+	return new ApiError(
+		'staged-file-missing',
+		`The file of uploadId=${uploadId} is unreadable: ${String(cause)}`
+	)
+}
+
 /** Rejects with `staged-file-missing` when the system has removed the file to free storage. */
 export async function readStagedFile(
 	{ fileStore }: UploadServices,
@@ -55,10 +62,7 @@ export async function readStagedFile(
 	try {
 		return await fileStore.readFile(getFileName(upload))
 	} catch (error) {
-		throw new ApiError(
-			'staged-file-missing',
-			`The file of uploadId=${upload.uploadId} is unreadable: ${String(error)}`
-		)
+		throw createMissingFileError(upload.uploadId, error)
 	}
 }
 
@@ -92,17 +96,32 @@ export async function uploadStagedFile(
 	}
 }
 
-/** Makes one attempt for a form that holds `image` in memory. It leaves no file on the device. */
-export async function uploadImage(
+/** Makes one attempt. The native uploader needs a file, which exists only until the attempt ends. */
+export async function uploadBytes(
 	services: UploadServices,
 	purpose: UploadPurpose,
-	image: PickedImage,
+	{ uploadId, bytes }: { uploadId: string; bytes: Uint8Array },
 	options?: UploadOptions
 ): Promise<string> {
-	const upload = await stageUpload(services, purpose, getImageBytes(image), image.id)
+	const upload = await stageUpload(services, purpose, bytes, uploadId)
 	try {
 		return await uploadStagedFile(services, upload, options)
 	} finally {
 		await discardStagedUpload(services, upload)
 	}
+}
+
+/** Makes one attempt for a form that holds `image` in memory. */
+export function uploadImage(
+	services: UploadServices,
+	purpose: UploadPurpose,
+	image: PickedImage,
+	options?: UploadOptions
+): Promise<string> {
+	return uploadBytes(
+		services,
+		purpose,
+		{ uploadId: image.id, bytes: getImageBytes(image) },
+		options
+	)
 }

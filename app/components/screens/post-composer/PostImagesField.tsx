@@ -14,9 +14,9 @@ import { RemoteImage, type RemoteImageProps } from '@/components/media/RemoteIma
 import { useImagePicker } from '@/components/media/useImagePicker'
 import { Field, Icon, Text, Touchable } from '@/components/ui'
 import { useSession } from '@/hooks/useSession'
-import { getImageBytes, toJpegDataUri } from '@/libs/image/picked-image'
+import { toJpegDataUri } from '@/libs/image/picked-image'
+import { type PostUpload, readPostUpload, stagePostUpload } from '@/services/community/post-upload'
 import { discardUnusedUploads } from '@/services/community/unsent-posts'
-import { type StagedUpload, readStagedFile, stageUpload } from '@/services/media/upload.service'
 
 import type { PostFormValues } from './post-form.schema'
 
@@ -38,7 +38,7 @@ export function PostImagesField({ control }: { control: Control<PostFormValues> 
 	const { pickImage, imagePicker } = useImagePicker({
 		purpose: 'post',
 		async onPicked(image) {
-			const upload = await stageUpload(session, 'post', getImageBytes(image), image.id)
+			const upload = await stagePostUpload(session, image)
 			seenUploads.add(upload)
 			uploads.onChange([...uploads.value, upload])
 		}
@@ -59,7 +59,7 @@ export function PostImagesField({ control }: { control: Control<PostFormValues> 
 				))}
 				{uploads.value.map((upload, index) => (
 					<StagedImageTile
-						key={upload.path}
+						key={upload.uploadId}
 						index={keptImages.value.length + index}
 						upload={upload}
 						onRemove={() =>
@@ -96,12 +96,12 @@ interface TileProps {
 function StagedImageTile({
 	upload,
 	...tileProps
-}: TileProps & { upload: StagedUpload }): ReactElement {
+}: TileProps & { upload: PostUpload }): ReactElement {
 	const session = useSession()
 	const { data: source = null, isError } = useQuery({
-		queryKey: ['stagedImage', upload.path],
+		queryKey: ['stagedImage', upload.uploadId],
 		queryFn: async () => ({
-			uri: toJpegDataUri(fromByteArray(await readStagedFile(session, upload)))
+			uri: toJpegDataUri(fromByteArray(await readPostUpload(session, upload)))
 		}),
 		staleTime: 'static',
 		gcTime: 0
