@@ -22,7 +22,9 @@ export const settingsStrings = defineStrings({
 			message:
 				'Drafts, reminders and saved content are removed from this phone. Your messages return when you sign in here again.',
 			unsent_one: '{{count}} message has not been sent and will be lost.',
-			unsent_other: '{{count}} messages have not been sent and will be lost.'
+			unsent_other: '{{count}} messages have not been sent and will be lost.',
+			unsentPosts_one: '{{count}} post has not been published and will be lost.',
+			unsentPosts_other: '{{count}} posts have not been published and will be lost.'
 		},
 		profile: {
 			title: 'Profile',
@@ -113,7 +115,9 @@ export const settingsStrings = defineStrings({
 			message:
 				'임시 저장한 글, 일정 알림, 저장된 콘텐츠가 이 휴대폰에서 삭제돼요. 메시지는 여기서 다시 로그인하면 볼 수 있어요.',
 			unsent_one: '아직 보내지 못한 메시지 {{count}}개가 사라져요.',
-			unsent_other: '아직 보내지 못한 메시지 {{count}}개가 사라져요.'
+			unsent_other: '아직 보내지 못한 메시지 {{count}}개가 사라져요.',
+			unsentPosts_one: '아직 올리지 못한 글 {{count}}개가 사라져요.',
+			unsentPosts_other: '아직 올리지 못한 글 {{count}}개가 사라져요.'
 		},
 		profile: {
 			title: '프로필',

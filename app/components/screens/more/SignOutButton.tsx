@@ -1,8 +1,10 @@
 import LogOut from 'lucide-react-native/icons/log-out'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui'
+import { usePostQueue } from '@/hooks/community/usePostQueue'
 import { useUnsentMessageCount } from '@/hooks/messaging/useUnsentMessageCount'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useSession } from '@/hooks/useSession'
@@ -11,13 +13,18 @@ export function SignOutButton(): ReactElement {
 	const { t } = useTranslation(['settings', 'account'])
 	const { signOut } = useSession()
 	const confirm = useConfirm()
-	const unsentCount = useUnsentMessageCount()
+	const messageCount = useUnsentMessageCount()
+	const postCount = useStore(usePostQueue().store, state => state.posts.length)
 
 	async function confirmSignOut(): Promise<void> {
-		const warning = unsentCount > 0 ? `${t('signOut.unsent', { count: unsentCount })}\n\n` : ''
+		const paragraphs = [
+			messageCount > 0 && t('signOut.unsent', { count: messageCount }),
+			postCount > 0 && t('signOut.unsentPosts', { count: postCount }),
+			t('signOut.message')
+		]
 		const isConfirmed = await confirm({
 			title: t('signOut.title'),
-			message: warning + t('signOut.message'),
+			message: paragraphs.filter(Boolean).join('\n\n'),
 			confirmLabel: t('account:signOut'),
 			isDestructive: true
 		})
