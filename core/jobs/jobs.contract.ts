@@ -81,6 +81,12 @@ export const jobsContract = {
 		input: staffInvitationSchema,
 		output: z.custom<{ userId: string }>()
 	},
+	/** `termsVersion` is the date of the terms and privacy notice that the caller accepted. */
+	acceptStaffTerms: {
+		access: 'recruiter',
+		input: z.object({ termsVersion: z.iso.date() }),
+		output: z.void()
+	},
 	/** Newest first. */
 	listStaff: {
 		access: 'moderator',

@@ -1,6 +1,7 @@
 import { fireEvent } from '@testing-library/react-native'
 
 import { createId } from '@core/id'
+import { LEGAL_VERSION } from '@core/legal/legal-documents'
 
 import { eraseJobsData } from '@functions/jobs/erase-jobs-data'
 
@@ -82,6 +83,17 @@ describe('recruiter rights', () => {
 
 		expect(await app.findByRole('tab', { name: 'Postings' })).toBeOnTheScreen()
 		expect(app.getAllByRole('tab')).toHaveLength(2)
+	})
+
+	it('open the dashboard to new staff once they accept the terms', async () => {
+		await staff.updateUser({ termsAcceptance: null })
+		const app = await renderApp(staff)
+
+		fireEvent.press(await app.findByRole('checkbox', { name: /I agree to the terms/ }))
+		await app.pressButton('Continue')
+
+		expect(await app.findByText('No postings here yet')).toBeOnTheScreen()
+		expect((await staff.readUser()).termsAcceptance).toMatchObject({ version: LEGAL_VERSION })
 	})
 
 	it('leave staff an explanation when they end', async () => {

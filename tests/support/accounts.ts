@@ -7,6 +7,7 @@ import type { CallApi } from '@core/api/api-client'
 import type { Credential, CredentialSummary } from '@core/credentials/credential'
 import { getUserBlockPath } from '@core/directory/user-block'
 import { createId } from '@core/id'
+import { LEGAL_VERSION } from '@core/legal/legal-documents'
 
 import type { DeviceKeyPair } from '@/services/account/device-key.service'
 import { ensureAuthUser, setVerifiedClaim } from '@functions/account/auth-user'
@@ -189,6 +190,7 @@ export const createStaff = defineFixture({
 	...RECRUITER_RIGHTS,
 	name: 'Choi Yuna',
 	role: 'staff',
+	termsAcceptance: { version: LEGAL_VERSION, acceptedAt: 0 },
 	verification: 'verified'
 })
 /** Not a member. For one who is, pass `isModerator` to `createVerifiedDoctor`. */

@@ -17,6 +17,9 @@ export const recruitingStrings = defineStrings({
 			emptyAction: 'Write a posting',
 			emptyMessage:
 				'A published posting reaches verified doctors in Jobs and in the calendar.',
+			termsTitle: 'Before you start',
+			termsMessage:
+				'Applicants will send you their personal details. Please read how they may be used.',
 			revokedTitle: 'Your recruiter rights have ended',
 			revokedMessage:
 				'Your postings are closed, and you can no longer see their applicants. If you think that this is a mistake, please write to us.',
@@ -79,6 +82,8 @@ export const recruitingStrings = defineStrings({
 			emptyTitle: '아직 공고가 없어요',
 			emptyAction: '공고 쓰기',
 			emptyMessage: '공고를 게시하면 인증된 의사들의 채용 탭과 캘린더에 보여요.',
+			termsTitle: '시작하기 전에 확인해 주세요',
+			termsMessage: '지원자의 개인정보를 다루게 돼요. 약관과 처리방침을 먼저 읽어 주세요.',
 			revokedTitle: '채용 권한이 해제됐어요',
 			revokedMessage:
 				'공고는 모두 마감됐고 지원자도 더 이상 볼 수 없어요. 착오가 있다면 문의해 주세요.',

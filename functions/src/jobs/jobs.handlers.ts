@@ -10,7 +10,7 @@ import {
 	declineRecruiterRequest,
 	listRecruiterRequests
 } from './review-recruiter-request'
-import { inviteStaff, listStaff } from './staff'
+import { acceptStaffTerms, inviteStaff, listStaff } from './staff'
 import { submitApplication } from './submit-application'
 
 export const jobsHandlers: DomainHandlers<typeof jobsContract> = {
@@ -29,5 +29,6 @@ export const jobsHandlers: DomainHandlers<typeof jobsContract> = {
 	approveRecruiterRequest,
 	declineRecruiterRequest,
 	inviteStaff,
+	acceptStaffTerms,
 	listStaff
 }

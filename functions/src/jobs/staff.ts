@@ -60,6 +60,17 @@ export async function inviteStaff(
 	return { userId: id }
 }
 
+export async function acceptStaffTerms(
+	context: RequestContext,
+	{ termsVersion }: ApiInput<'acceptStaffTerms'>
+): Promise<void> {
+	const { caller, firestore } = context
+	if (caller.termsAcceptance?.version === termsVersion) return
+	await firestore.doc(`users/${caller.id}`).update({
+		termsAcceptance: { version: termsVersion, acceptedAt: context.getTime() }
+	} satisfies Partial<User>)
+}
+
 function toStaffSummary(user: User): StaffSummary {
 	return {
 		id: user.id,

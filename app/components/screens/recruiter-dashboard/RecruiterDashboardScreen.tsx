@@ -15,6 +15,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser'
 import { useSession } from '@/hooks/useSession'
 
 import { RecruiterPostingList } from './RecruiterPostingList'
+import { StaffTermsForm } from './StaffTermsForm'
 
 /** Only staff see this: a doctor who loses the rights loses the route too. */
 function RevokedRightsBody(): ReactElement {
@@ -43,7 +44,8 @@ export function RecruiterDashboardScreen(): ReactElement {
 	const user = useCurrentUser()
 	const isTab = useRoute().name === 'Postings'
 	const isRecruiter = hasRecruiterRights(user)
-	const newPostingButton = isRecruiter && (
+	const needsTerms = user.role === 'staff' && user.termsAcceptance === null
+	const newPostingButton = isRecruiter && !needsTerms && (
 		<IconButton
 			icon={Plus}
 			variant='primary'
@@ -51,6 +53,11 @@ export function RecruiterDashboardScreen(): ReactElement {
 			onPress={() => navigation.navigate('NewPosting')}
 		/>
 	)
+
+	function renderBody(): ReactElement {
+		if (!isRecruiter) return <RevokedRightsBody />
+		return needsTerms ? <StaffTermsForm /> : <RecruiterPostingList />
+	}
 
 	return (
 		<Screen>
@@ -71,7 +78,7 @@ export function RecruiterDashboardScreen(): ReactElement {
 					trailing={newPostingButton}
 				/>
 			)}
-			{isRecruiter ? <RecruiterPostingList /> : <RevokedRightsBody />}
+			{renderBody()}
 		</Screen>
 	)
 }
