@@ -70,7 +70,7 @@ function ImagePager({
 						disabled={index === 0}
 						onPress={() => setRequestedIndex(index - 1)}
 					/>
-					<Text variant='label' aria-live='polite'>
+					<Text variant='label' accessibilityLiveRegion='polite'>
 						{t('viewer.position', { number: index + 1, total: sources.length })}
 					</Text>
 					<IconButton

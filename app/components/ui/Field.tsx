@@ -35,7 +35,7 @@ export interface FieldProps {
 export function FieldError({ message }: { message?: string | null }): ReactElement | null {
 	if (!message) return null
 	return (
-		<Text role='alert' aria-live='polite' variant='caption' tone='danger'>
+		<Text role='alert' accessibilityLiveRegion='polite' variant='caption' tone='danger'>
 			{message}
 		</Text>
 	)

@@ -58,5 +58,7 @@ export function Spinner({
 }: Pick<IconProps, 'tone' | 'className'>): ReactElement {
 	const { t } = useTranslation()
 	const color = useTheme().colors[CONTENT_TOKENS[tone]]
-	return <ActivityIndicator aria-label={t('loading')} color={color} className={className} />
+	return (
+		<ActivityIndicator accessibilityLabel={t('loading')} color={color} className={className} />
+	)
 }

@@ -63,7 +63,11 @@ export function MonthField({ value, onChange, ...triggerProps }: MonthFieldProps
 						accessibilityLabel={t('picker.previousYear')}
 						onPress={() => setYear(year - 1)}
 					/>
-					<Text aria-live='polite' variant='title' className='flex-1 text-center'>
+					<Text
+						accessibilityLiveRegion='polite'
+						variant='title'
+						className='flex-1 text-center'
+					>
 						{year}
 					</Text>
 					<IconButton

@@ -40,7 +40,12 @@ export function MonthGrid({ month, onMonthChange, ...dayOptions }: MonthGridProp
 	return (
 		<View>
 			<View className='flex-row items-center pl-2'>
-				<Text role='heading' aria-live='polite' variant='headline' className='flex-1'>
+				<Text
+					role='heading'
+					accessibilityLiveRegion='polite'
+					variant='headline'
+					className='flex-1'
+				>
 					{formatCalendarDate(month, 'month')}
 				</Text>
 				<IconButton

@@ -26,7 +26,8 @@ export function SwitchRow({
 			{...rowProps}
 			accessory={
 				<Switch
-					aria-label={rowProps.title}
+					// On a phone, `Switch` ignores `aria-label`.
+					accessibilityLabel={rowProps.title}
 					value={value}
 					onValueChange={onChange}
 					disabled={disabled}

@@ -60,7 +60,12 @@ export function PostingFilterBar({
 					onPress={() => onChange({ isSavedOnly: !search.isSavedOnly })}
 				/>
 			</ChipRow>
-			<Text aria-live='polite' variant='caption' tone='muted' className='-my-1 min-h-4'>
+			<Text
+				accessibilityLiveRegion='polite'
+				variant='caption'
+				tone='muted'
+				className='-my-1 min-h-4'
+			>
 				{getCaption()}
 			</Text>
 		</>

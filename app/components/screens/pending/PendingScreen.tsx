@@ -45,7 +45,7 @@ export function PendingScreen(): ReactElement {
 				<>
 					{checkedAt !== null && (
 						<Text
-							aria-live='polite'
+							accessibilityLiveRegion='polite'
 							variant='caption'
 							tone='muted'
 							className='text-center'
