@@ -10,6 +10,8 @@ import type { RouteTarget } from '@/navigation/app-routes'
 import { NOTIFICATION_PRESENTATIONS } from './notification-presentation'
 
 interface NotificationRouting {
+	/** False when the account has lost the right that the target's route needs. */
+	isTargetAvailable(payload: PushPayload): boolean
 	isTargetOpen(payload: PushPayload): boolean
 	openTarget(payload: PushPayload): void
 }
@@ -22,6 +24,10 @@ export function useNotificationRouting(): NotificationRouting {
 	const container = useRequiredContext(NavigationContainerRefContext, 'NavigationContainer')
 
 	return useMemo(() => {
+		function isTargetAvailable(payload: PushPayload): boolean {
+			return container.getRootState()?.routeNames.includes(getTarget(payload).name) === true
+		}
+
 		function isTargetOpen(payload: PushPayload): boolean {
 			const { name, params } = getTarget(payload)
 			const currentRoute = container.getCurrentRoute()
@@ -30,14 +36,12 @@ export function useNotificationRouting(): NotificationRouting {
 
 		function openTarget(payload: PushPayload): void {
 			const { name, params } = getTarget(payload)
-			// The account may have lost the right that the route needs.
-			const isRouteAvailable = container.getRootState()?.routeNames.includes(name)
-			if (!isRouteAvailable || isTargetOpen(payload)) return
+			if (!isTargetAvailable(payload) || isTargetOpen(payload)) return
 			container.dispatch(
 				name === 'Home' ? StackActions.popTo(name, params) : StackActions.push(name, params)
 			)
 		}
 
-		return { isTargetOpen, openTarget }
+		return { isTargetAvailable, isTargetOpen, openTarget }
 	}, [container])
 }
