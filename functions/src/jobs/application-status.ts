@@ -61,7 +61,7 @@ async function commitStatusChange(
 	request: StatusRequest
 ): Promise<boolean> {
 	const { caller, firestore } = context
-	const { party, postingId, status, note } = request
+	const { party, status, note } = request
 	const snapshot = await firestore.doc(getApplicationPath(request)).get()
 	const application = toRecord<Application>(snapshot)
 	if (!snapshot.exists || !isParty(caller, party, application))
