@@ -67,27 +67,22 @@ async function serveOperations(context: ServerContext) {
 	return server.address().port
 }
 
-/** As in production, the triggers of stored messages run concurrently, and a failed one runs again. */
+/** As in production, a failed trigger runs again. */
 async function runDueTriggers(context: ServerContext, awaitedPaths: Set<string>) {
 	if (awaitedPaths.size === 0) return
 	const { firestore } = context
 	const snapshots = await firestore.getAll(...[...awaitedPaths].map(path => firestore.doc(path)))
-	await Promise.allSettled(
-		snapshots
-			.filter(({ exists }) => exists)
-			.map(async snapshot => {
-				await handleMessageChange(context, {
-					type: 'created',
-					message: toMessage(snapshot)
-				})
-				awaitedPaths.delete(snapshot.ref.path)
-			})
-	)
+	for (const snapshot of snapshots.filter(({ exists }) => exists)) {
+		await handleMessageChange(context, { type: 'created', message: toMessage(snapshot) }).then(
+			() => awaitedPaths.delete(snapshot.ref.path),
+			console.error
+		)
+	}
 }
 
 /**
  * Runs the functions in this process, on an empty Firestore project. The Functions emulator serves
- * only the shared project and runs one trigger at a time, so a soak would hold up every other test.
+ * only the shared project, where a soak's triggers would hold up every other test.
  */
 export async function startSoakBackend() {
 	const context = {
