@@ -99,5 +99,3 @@ export async function hidePost(context: ServerContext, postId: string) {
 export async function getFirstOpenCaseId(moderator: TestAccount) {
 	return (await moderator.callApi('listReportCases', { status: 'open' })).items[0].id
 }
-
-export { createDoctors, storeBlock as blockMember } from './accounts'

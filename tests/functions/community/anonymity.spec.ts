@@ -3,14 +3,12 @@ import { communityContract } from '@core/community/community.contract'
 
 import { eraseCommunityData } from '@functions/community/erase-community-data'
 
-import { createModerator } from '@tests/support/accounts'
+import { createDoctors, createModerator, storeBlock } from '@tests/support/accounts'
 import {
 	FIELD_BOARD_ID,
-	blockMember,
 	createClub,
 	createComment,
 	createCommunity,
-	createDoctors,
 	createPost,
 	editPost,
 	hidePost,
@@ -169,7 +167,7 @@ describe('a named block', () => {
 		await createPost(author)
 		const anonymousPostId = await createPost(author, ANONYMOUS)
 
-		await blockMember(reader, author)
+		await storeBlock(reader, author)
 
 		expect(await listPostIds(reader)).toEqual([anonymousPostId])
 	})
@@ -182,7 +180,7 @@ describe('a named block', () => {
 		async ({ isAnonymous, status, pushCount }) => {
 			const { context, author, reader } = await createCommunity()
 			const postId = await createPost(author)
-			await blockMember(author, reader)
+			await storeBlock(author, reader)
 
 			await createComment(reader, postId, { isAnonymous })
 
@@ -195,7 +193,7 @@ describe('a named block', () => {
 		const { author, reader } = await createCommunity()
 		const postId = await createPost(author, ANONYMOUS)
 
-		await blockMember(author, reader)
+		await storeBlock(author, reader)
 
 		expect(await createComment(reader, postId)).toMatchObject({ status: 'visible' })
 	})
