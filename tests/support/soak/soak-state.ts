@@ -100,10 +100,7 @@ export async function startSoakState(clientCount: number): Promise<SoakState> {
 		for (const { id: peerId } of accounts.slice(index + 1))
 			await account.callApi('openConversation', { peerId, whisperTtlSec: null })
 	}
-	await Promise.all(
-		members.map(async (member, index) =>
-			attachClient(member, await startSoakClient(backend, accounts[index]))
-		)
-	)
+	for (const [index, member] of members.entries())
+		await attachClient(member, await startSoakClient(backend, accounts[index]))
 	return { ...backend, members, queuedMessages: [], refusedEntries: [] }
 }
