@@ -16,21 +16,11 @@ import {
 	storePairConversation
 } from '@dev/messaging/conversation-writer'
 
-import { type TestAccount, createVerifiedDoctor } from './accounts'
+import type { TestAccount } from './accounts'
 import { createSharedServerContext } from './server-context'
 import { type TestDevice, createSignedInDevice } from './test-device'
 import { openDeviceSession } from './test-session'
 import { waitUntil } from './wait-until'
-
-const DOCTOR_NAMES = ['Kim Seoyeon', 'Park Jiho', 'Lee Hana', 'Choi Doyun']
-
-export function createDoctors(context, count: number) {
-	return Promise.all(
-		Array.from({ length: count }, (_, index) =>
-			createVerifiedDoctor(context, { name: DOCTOR_NAMES[index] ?? `Doctor ${index}` })
-		)
-	)
-}
 
 export function readConversation({ firestore }, conversationId: string) {
 	return getRecord(firestore.doc(getConversationPath(conversationId)))

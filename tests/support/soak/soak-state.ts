@@ -2,8 +2,8 @@ import { createId } from '@core/id'
 
 import type { OutboxEntry } from '@/services/messaging/outbox-entry'
 
-import type { TestAccount } from '../accounts'
-import { createDoctors, startClient } from '../messaging'
+import { type TestAccount, createDoctors } from '../accounts'
+import { startClient } from '../messaging'
 import { createTestDevice } from '../test-device'
 import { waitUntil } from '../wait-until'
 import { type AccessLog, createAccessLog } from './access-log'
