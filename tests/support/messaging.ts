@@ -16,7 +16,7 @@ import {
 	storePairConversation
 } from '@dev/messaging/conversation-writer'
 
-import type { TestAccount } from './accounts'
+import { type TestAccount, createDoctors } from './accounts'
 import { createSharedServerContext } from './server-context'
 import { type TestDevice, createSignedInDevice } from './test-device'
 import { openDeviceSession } from './test-session'
