@@ -6,6 +6,8 @@ import { REQUEST_TIMEOUT_MS } from '@core/async/timers'
 
 import type { NetworkMonitor } from '@/libs/device/network-monitor'
 
+const STREAM_RESTART_INTERVAL_MS = 1.5 * REQUEST_TIMEOUT_MS
+
 export interface ConnectionState {
 	/** What the operating system reports. */
 	isNetworkConnected: boolean
@@ -49,7 +51,19 @@ export function monitorConnection(
 		void (isNetworkConnected ? enableNetwork(firestore) : disableNetwork(firestore))
 		connection.setState({ isNetworkConnected })
 	})
-	signal.addEventListener('abort', unsubscribe)
+	let restartTimer: ReturnType<typeof setInterval> | undefined
+	connection.subscribe(({ isServerReachable }) => {
+		clearInterval(restartTimer)
+		if (isServerReachable || signal.aborted) return
+		restartTimer = setInterval(
+			() => restartStreams(connection, firestore),
+			STREAM_RESTART_INTERVAL_MS
+		)
+	})
+	signal.addEventListener('abort', () => {
+		unsubscribe()
+		clearInterval(restartTimer)
+	})
 	return connection
 }
 
