@@ -6,6 +6,8 @@ import { REQUEST_TIMEOUT_MS } from '@core/async/timers'
 
 import type { NetworkMonitor } from '@/libs/device/network-monitor'
 
+import { registerStreamRestarter } from './firestore-streams'
+
 const STREAM_RESTART_INTERVAL_MS = 1.5 * REQUEST_TIMEOUT_MS
 
 export interface ConnectionState {
@@ -51,32 +53,19 @@ export function monitorConnection(
 		void (isNetworkConnected ? enableNetwork(firestore) : disableNetwork(firestore))
 		connection.setState({ isNetworkConnected })
 	})
+	const restartStreams = registerStreamRestarter(
+		firestore,
+		() => !signal.aborted && connection.getState().isNetworkConnected
+	)
 	let restartTimer: ReturnType<typeof setInterval> | undefined
 	connection.subscribe(({ isServerReachable }) => {
 		clearInterval(restartTimer)
 		if (isServerReachable || signal.aborted) return
-		restartTimer = setInterval(
-			() => restartStreams(connection, firestore),
-			STREAM_RESTART_INTERVAL_MS
-		)
+		restartTimer = setInterval(restartStreams, STREAM_RESTART_INTERVAL_MS)
 	})
 	signal.addEventListener('abort', () => {
 		unsubscribe()
 		clearInterval(restartTimer)
 	})
 	return connection
-}
-
-const streamRestartTimes = new WeakMap<Firestore, number>()
-
-/**
- * The SDK can wait for minutes on a stream that died silently, and queues every retry behind it.
- * Requests that time out together cause one restart.
- */
-export function restartStreams(connection: Connection, firestore: Firestore): void {
-	const elapsedMs = performance.now() - (streamRestartTimes.get(firestore) ?? -Infinity)
-	if (elapsedMs < REQUEST_TIMEOUT_MS || !connection.getState().isNetworkConnected) return
-	streamRestartTimes.set(firestore, performance.now())
-	void disableNetwork(firestore)
-	void enableNetwork(firestore)
 }

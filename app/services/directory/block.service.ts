@@ -21,7 +21,7 @@ export function setUserBlocked(
 	isBlocked: boolean
 ): Promise<void> {
 	const reference = doc(firestore, getUserBlockPath(userId, blockedUserId))
-	return commitWrite(connection, () =>
+	return commitWrite({ connection, firestore }, () =>
 		isBlocked ? setDoc(reference, { createdAt: Date.now() }) : deleteDoc(reference)
 	)
 }

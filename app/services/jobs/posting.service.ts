@@ -173,7 +173,7 @@ export function setPostingSaved(
 	isSaved: boolean
 ): Promise<void> {
 	const reference = doc(getSavedPostings(session), postingId)
-	return commitWrite(session.connection, () =>
+	return commitWrite(session, () =>
 		isSaved ? setDoc(reference, { createdAt: Date.now() }) : deleteDoc(reference)
 	)
 }

@@ -40,5 +40,7 @@ export function saveResume(
 	content: ResumeContent
 ): Promise<void> {
 	const resume: Resume = { ...content, userId, updatedAt: Date.now() }
-	return commitWrite(connection, () => setDoc(doc(firestore, getResumePath(userId)), resume))
+	return commitWrite({ connection, firestore }, () =>
+		setDoc(doc(firestore, getResumePath(userId)), resume)
+	)
 }

@@ -2,12 +2,11 @@ import { doc, serverTimestamp, setDoc } from 'firebase/firestore'
 import { shallow } from 'zustand/vanilla/shallow'
 
 import { ApiError, isConnectionError, toApiError } from '@core/api/api-error'
-import { applyTimeout } from '@core/async/timers'
 import { type Conversation, getKeyReference } from '@core/messaging/conversation'
 import { sealEnvelope } from '@core/messaging/envelope'
 import { buildMessageFields, getMessagePath } from '@core/messaging/message'
 
-import { restartStreams } from '../connection/connection.service'
+import { awaitResponse } from '../connection/firestore-streams'
 import { getKeyBytes } from './keyring'
 import type { DeliveryScope } from './messenger'
 import type { OutboxEntry } from './outbox-entry'
@@ -18,7 +17,7 @@ async function writeMessage(
 	conversation: Conversation,
 	{ id, content, upload }: OutboxEntry
 ): Promise<void> {
-	const { connection, firestore, signal, userId: senderId } = scope.session
+	const { firestore, userId: senderId } = scope.session
 	const conversationId = conversation.id
 
 	scope.contactKeys.assertTrustedKeys(conversation.keyVersions)
@@ -35,12 +34,7 @@ async function writeMessage(
 		shooterBatchId: null
 	})
 	const reference = doc(firestore, getMessagePath({ conversationId, messageId: id }))
-	try {
-		await applyTimeout(setDoc(reference, { ...fields, sentAt: serverTimestamp() }))
-	} catch (error) {
-		if (isConnectionError(error) && !signal.aborted) restartStreams(connection, firestore)
-		throw error
-	}
+	await awaitResponse(firestore, setDoc(reference, { ...fields, sentAt: serverTimestamp() }))
 }
 
 async function deliverToConversation(

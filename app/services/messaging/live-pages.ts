@@ -13,9 +13,9 @@ import {
 import { type StoreApi, createStore } from 'zustand/vanilla'
 
 import { type ApiError, toApiError } from '@core/api/api-error'
-import { applyTimeout } from '@core/async/timers'
 import type { SortPosition } from '@core/messaging/sort-position'
 
+import { awaitResponse } from '../connection/firestore-streams'
 import type { ValueObserver } from '../firestore/listeners'
 import { maintainListener } from '../firestore/live-value'
 import {
@@ -104,7 +104,8 @@ export function watchLivePages<Item extends { id: string }>(
 
 		store.setState({ isLoadingMore: true, error: null })
 		try {
-			const { docs } = await applyTimeout(
+			const { docs } = await awaitResponse(
+				pageQuery.firestore,
 				getDocsFromServer(
 					query(pageQuery, startAfter(options.toStoredTime(cursor.time), cursor.id))
 				)

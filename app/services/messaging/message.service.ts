@@ -2,7 +2,6 @@ import { fromByteArray } from 'base64-js'
 import { doc, getDocFromServer } from 'firebase/firestore'
 
 import { ApiError } from '@core/api/api-error'
-import { applyTimeout } from '@core/async/timers'
 import { openBytes } from '@core/crypto/secret-box'
 import {
 	type EncryptedMessage,
@@ -12,6 +11,7 @@ import {
 	toMessage
 } from '@core/messaging/message'
 
+import { awaitResponse } from '../connection/firestore-streams'
 import { getKeyBytes } from './keyring'
 import { type MessageBody, decryptMessage } from './message-decryptor'
 import type { Messenger } from './messenger'
@@ -26,7 +26,8 @@ export async function fetchQuotedMessage(
 	{ keyring, session }: Messenger,
 	locator: MessageLocator
 ): Promise<QuotedMessage | null> {
-	const snapshot = await applyTimeout(
+	const snapshot = await awaitResponse(
+		session.firestore,
 		getDocFromServer(doc(session.firestore, getMessagePath(locator)))
 	)
 	const message = snapshot.exists() ? toMessage(snapshot) : null

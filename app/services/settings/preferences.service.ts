@@ -24,7 +24,7 @@ export function updatePreferences(
 	{ connection, firestore, userId }: SessionScope,
 	changes: PartialWithFieldValue<UserPreferences>
 ): Promise<void> {
-	return commitWrite(connection, () =>
+	return commitWrite({ connection, firestore }, () =>
 		setDoc(doc(firestore, getPreferencesPath(userId)), changes, { merge: true })
 	)
 }

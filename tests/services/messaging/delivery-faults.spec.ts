@@ -46,6 +46,14 @@ it('sends on a new stream after the open one goes silent', async () => {
 	expect(await listDeliveredIds()).toEqual([firstId, secondId])
 })
 
+it('sends after the read of a key goes silent', async () => {
+	sender.device.network.firestore.stallNextRequest(/publicKeys/)
+
+	const messageId = await sender.queueText(conversationId, 'first contact')
+
+	expect(await listDeliveredIds()).toEqual([messageId])
+})
+
 it('keeps a text behind a photo that is still being encrypted', async () => {
 	const messageIds = await Promise.all([queuePhoto(), sender.queueText(conversationId, 'Day 3')])
 
