@@ -62,10 +62,9 @@ export function waitForQueueLength({ id, client }: SoakMember, maxEntryCount: nu
 	return waitUntil(() => {
 		const entries = client.listUnsent().filter(({ failure }) => failure === null)
 		if (entries.length <= maxEntryCount) return
-		const connection = client.messenger.session.connection.getState()
-		throw new Error(
-			`The outbox of userId=${id} is blocked: ${JSON.stringify({ connection, entry: entries[0] })}`
-		)
+		const { connection, signal } = client.messenger.session
+		const details = { ...connection.getState(), isSignedOut: signal.aborted, entry: entries[0] }
+		throw new Error(`The outbox of userId=${id} is blocked: ${JSON.stringify(details)}`)
 	}, SOAK_WAIT_TIMEOUT_MS)
 }
 
