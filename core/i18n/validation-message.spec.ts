@@ -24,12 +24,10 @@ it.each([
 	['a malformed e-mail address', z.email(), 'hana@', 'Enter a valid e-mail address.'],
 	[
 		'an error code',
-		z
-			.number()
-			.refine(() => false, {
-				message: 'year is 1',
-				params: { errorCode: 'too-early', year: 1950 }
-			}),
+		z.number().refine(() => false, {
+			message: 'year is 1',
+			params: { errorCode: 'too-early', year: 1950 }
+		}),
 		1,
 		'Choose 1950 or later.'
 	],

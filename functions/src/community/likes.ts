@@ -26,11 +26,9 @@ export async function setPostLiked(
 		if (like.exists === isLiked) return
 
 		// Only the caller's own like has a precondition, so different members never conflict.
-		const batch = firestore
-			.batch()
-			.update(getPostReference(firestore, postId), {
-				likeCount: FieldValue.increment(isLiked ? 1 : -1)
-			})
+		const batch = firestore.batch().update(getPostReference(firestore, postId), {
+			likeCount: FieldValue.increment(isLiked ? 1 : -1)
+		})
 		if (isLiked) batch.create(like.ref, { userId: caller.id })
 		else batch.delete(like.ref, { exists: true })
 		await batch.commit()
