@@ -9,12 +9,16 @@ async function deleteEmulatorData(emulator: 'auth' | 'firestore', resource: stri
 	if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}`)
 }
 
-/** Replaces every account and document in the running emulators with the seed. */
-export async function resetToSeed(): Promise<void> {
-	console.log('Seeding the database...')
+export async function clearEmulators(): Promise<void> {
 	await Promise.all([
 		deleteEmulatorData('auth', 'accounts'),
 		deleteEmulatorData('firestore', 'databases/(default)/documents')
 	])
+}
+
+/** Replaces every account and document in the running emulators with the seed. */
+export async function resetToSeed(): Promise<void> {
+	console.log('Seeding the database...')
+	await clearEmulators()
 	await seedDatabase(createDevServerContext())
 }

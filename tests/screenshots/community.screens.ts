@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test'
-
 import { DAY_MS } from '@core/time/durations'
 
 import { drawRidges } from '@dev/seed/community/post-drawings'
@@ -11,26 +9,10 @@ import { pickImage } from '@tests/e2e/support/image-picker'
 import { disconnectNetwork, failRequests, stallRequests } from '@tests/e2e/support/network-states'
 import { createVerifiedDoctor } from '@tests/support/accounts'
 
+import { confirmDialog, getTextBox, pressButton, waitForText } from './support/controls'
 import { expect, test } from './support/test'
 
 const HOT_POST_TITLE = 'How do you recover after a 36-hour shift?'
-
-/** A string matches the whole name. The last match is the one in the footer or the top sheet. */
-function pressButton(page: Page, name: string | RegExp) {
-	return page.getByRole('button', { name, exact: true }).last().click()
-}
-
-function waitForText(page: Page, text: string | RegExp) {
-	return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible()
-}
-
-function getTextBox(page: Page, name: string) {
-	return page.getByRole('textbox', { name, exact: true })
-}
-
-function confirmDialog(page: Page, name: string) {
-	return page.getByRole('alertdialog').getByRole('button', { name }).click()
-}
 
 test('home, boards and search', async ({ page, t, capture }) => {
 	await signInAs(page, SEED_ACCOUNTS.surgeon)

@@ -1,0 +1,3 @@
+import { resetToSeed } from '@dev/backend/reset-to-seed'
+
+void resetToSeed().then(() => process.exit())
