@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import { type Page, mergeTests } from '@playwright/test'
 import type { TFunction } from 'i18next'
 import path from 'node:path'
 
@@ -7,6 +7,7 @@ import { createI18n } from '@core/i18n/create-i18n'
 import { test as e2eTest, expect } from '@tests/e2e/support/test'
 
 import { REPOSITORY_ROOT } from '../../../scripts/repository-root'
+import { listenerCleanupTest } from './listener-cleanup'
 
 /** Longer than any sheet or screen transition, which Playwright cannot fast-forward. */
 const TRANSITION_DURATION_MS = 400
@@ -20,7 +21,8 @@ interface ScreenshotFixtures {
 
 export { expect }
 
-export const test = e2eTest.extend<ScreenshotFixtures>({
+// Fixtures end in reverse order, and listeners may be removed only after their pages have closed.
+export const test = mergeTests(listenerCleanupTest, e2eTest).extend<ScreenshotFixtures>({
 	t: ({ locale }, use) => use(createI18n(locale === 'ko-KR' ? 'ko' : 'en').t),
 	capture: async ({ page: defaultPage }, use, testInfo) => {
 		const domain = path.basename(testInfo.file, '.screens.ts')
