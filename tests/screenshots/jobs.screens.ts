@@ -51,6 +51,13 @@ test('searching and applying', async ({ page, t, capture }) => {
 	await getButton(/^Acute care surgeon/).click()
 	await expect(page.getByText(t('jobs:applications.history'))).toBeVisible()
 	await capture('12-application')
+	await getButton(t('common:back')).click()
+	await getButton(t('common:back')).click()
+
+	await getButton(/^Breast surgeon Daon/).hover()
+	await page.mouse.wheel(0, 1200)
+	await page.getByRole('link').first().scrollIntoViewIfNeeded()
+	await capture('02-list-ad')
 })
 
 test('a new member’s states', async ({ page, t, capture }) => {

@@ -42,9 +42,16 @@ test('the dashboard', async ({ page, t, capture }) => {
 
 test('staff', async ({ page, t, capture }) => {
 	const staff = await createStaff(createDevServerContext())
+	await staff.updateUser({ termsAcceptance: null })
 	await signInAs(page, staff)
+	await page.getByRole('checkbox').click()
+	await capture('08-staff-terms')
+	await getButton(page, t('common:continue')).click()
 	await expect(page.getByText(t('jobs:dashboard.emptyTitle'))).toBeVisible()
 	await capture('08-staff-empty')
+	await page.getByRole('tab', { name: t('account:tabs.more') }).click()
+	await capture('08-staff-more')
+	await page.getByRole('tab', { name: t('account:tabs.postings') }).click()
 	await staff.updateUser({ isRecruiter: false })
 	await expect(page.getByText(t('jobs:dashboard.revokedTitle'))).toBeVisible()
 	await capture('09-staff-revoked')

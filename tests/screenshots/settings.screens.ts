@@ -2,6 +2,7 @@ import { FAKE_PASSCODE_KEY } from '@dev/fakes/fake-device-authenticator'
 import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { createDevServerContext } from '@dev/server-context'
 import { signInAs } from '@tests/e2e/support/app'
+import { chooseImage, confirmImage } from '@tests/e2e/support/image-picker'
 import { createPendingDoctor } from '@tests/support/accounts'
 
 import { expect, test } from './support/test'
@@ -29,19 +30,21 @@ test('more and settings', async ({ page, t, capture }) => {
 
 	await pressButton('settings:profile.title')
 	await capture('03-profile')
+	await pressButton('settings:profile.addPhoto')
+	await chooseImage(page)
+	await capture('03-profile-crop')
+	await confirmImage(page)
+	await capture('03-profile-photo')
+	await pressButton('settings:profile.removePhoto')
 	await pressButton('common:back')
-	await pressButton('settings:notifications.title')
-	await capture('04-notifications')
-	await pressButton('common:back')
+	for (const section of ['notifications', 'appearance', 'about']) {
+		await pressButton(`settings:${section}.title`)
+		await capture(`04-${section}`)
+		await pressButton('common:back')
+	}
 	await pressButton('settings:blocked.title')
 	await expect(page.getByText(t('settings:blocked.emptyTitle'))).toBeVisible()
 	await capture('05-blocked-empty')
-	await pressButton('common:back')
-	await pressButton('settings:appearance.title')
-	await capture('06-appearance')
-	await pressButton('common:back')
-	await pressButton('settings:about.title')
-	await capture('07-about')
 	await pressButton('common:back')
 
 	await setFakePasscode(page, 'accept')
