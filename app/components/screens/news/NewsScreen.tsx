@@ -33,17 +33,21 @@ export function NewsScreen(): ReactElement {
 					)
 				}
 				header={
-					<ChipRow>
-						{[{ id: null, name: t('common:all') }, ...channels].map(({ id, name }) => (
-							<Chip
-								key={id ?? 'all'}
-								role='radio'
-								label={name}
-								isSelected={id === channelId}
-								onPress={() => setChannelId(id)}
-							/>
-						))}
-					</ChipRow>
+					channels.length > 0 && (
+						<ChipRow>
+							{[{ id: null, name: t('common:all') }, ...channels].map(
+								({ id, name }) => (
+									<Chip
+										key={id ?? 'all'}
+										role='radio'
+										label={name}
+										isSelected={id === channelId}
+										onPress={() => setChannelId(id)}
+									/>
+								)
+							)}
+						</ChipRow>
+					)
 				}
 				empty={
 					<EmptyState
