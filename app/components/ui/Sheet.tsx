@@ -156,7 +156,9 @@ function SheetPanel({
 					>
 						{children}
 					</ScrollView>
-					{!!footer && <View className='gap-2 px-5 pb-3 pt-1'>{footer}</View>}
+					{!!footer && (
+						<View className='gap-2 border-t border-border px-5 py-3'>{footer}</View>
+					)}
 					<KeyboardSpacer />
 				</View>
 			</Animated.View>

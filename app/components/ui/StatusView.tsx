@@ -39,7 +39,7 @@ export function StatusView({
 			<Gradient className='bottom-auto h-96' />
 			<ScrollView
 				keyboardShouldPersistTaps='handled'
-				contentContainerClassName='grow gap-6 px-5 pb-3 pt-16'
+				contentContainerClassName='grow gap-6 px-5 pb-3 pt-10'
 			>
 				<View className={cn('grow gap-3', !children && 'justify-center pb-16')}>
 					<View className='mb-4 items-center gap-2'>
