@@ -2,13 +2,10 @@ import { type Firestore, disableNetwork, enableNetwork } from 'firebase/firestor
 import { type StoreApi, createStore } from 'zustand/vanilla'
 
 import { ApiError } from '@core/api/api-error'
-import { REQUEST_TIMEOUT_MS } from '@core/async/timers'
 
 import type { NetworkMonitor } from '@/libs/device/network-monitor'
 
-import { registerStreamRestarter } from './firestore-streams'
-
-const STREAM_RESTART_INTERVAL_MS = 1.5 * REQUEST_TIMEOUT_MS
+import { STREAM_RESTART_INTERVAL_MS, registerStreamRestarter } from './firestore-streams'
 
 export interface ConnectionState {
 	/** What the operating system reports. */

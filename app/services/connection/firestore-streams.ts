@@ -1,7 +1,19 @@
-import { type Firestore, disableNetwork, enableNetwork } from 'firebase/firestore'
+import {
+	type Firestore,
+	type Query,
+	type QuerySnapshot,
+	disableNetwork,
+	enableNetwork,
+	onSnapshot
+} from 'firebase/firestore'
 
 import { ApiError, toApiError } from '@core/api/api-error'
 import { REQUEST_TIMEOUT_MS, applyTimeout } from '@core/async/timers'
+
+export const STREAM_RESTART_INTERVAL_MS = 1.5 * REQUEST_TIMEOUT_MS
+
+// Without metadata changes, a server snapshot equal to the cached one would not be reported.
+export const LISTEN_OPTIONS = { includeMetadataChanges: true }
 
 const streamRestarters = new WeakMap<Firestore, () => void>()
 
@@ -37,5 +49,44 @@ export async function awaitResponse<Result>(
 		// The SDK's own failures are not `ApiError`s.
 		if (error instanceof ApiError) streamRestarters.get(firestore)?.()
 		throw toApiError(error)
+	}
+}
+
+/** Like `onSnapshot`, but restarts the streams for as long as the server does not confirm the result. */
+export function observeQuery(
+	observedQuery: Query,
+	onNext: (snapshot: QuerySnapshot) => void,
+	onError: (error: unknown) => void
+): () => void {
+	let restartTimer: ReturnType<typeof setInterval> | undefined
+
+	function startTimer(): void {
+		restartTimer ??= setInterval(
+			() => streamRestarters.get(observedQuery.firestore)?.(),
+			STREAM_RESTART_INTERVAL_MS
+		)
+	}
+
+	function stopTimer(): void {
+		clearInterval(restartTimer)
+		restartTimer = undefined
+	}
+
+	const unsubscribe = onSnapshot(observedQuery, LISTEN_OPTIONS, {
+		next(snapshot) {
+			if (snapshot.metadata.fromCache) startTimer()
+			else stopTimer()
+			onNext(snapshot)
+		},
+		error(error) {
+			stopTimer()
+			onError(error)
+		}
+	})
+	startTimer()
+
+	return () => {
+		stopTimer()
+		unsubscribe()
 	}
 }

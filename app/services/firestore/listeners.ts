@@ -7,15 +7,14 @@ import {
 
 import { toRecord } from '@core/api/page'
 
+import { LISTEN_OPTIONS, observeQuery } from '../connection/firestore-streams'
+
 export interface ValueObserver<Value> {
 	onValue(value: Value): void
 	onError(error: unknown): void
 	/** Called in place of `onValue` for a snapshot from the SDK's cache, which may be incomplete. */
 	onCachedSnapshot?(): void
 }
-
-// Without metadata changes, a server snapshot equal to the cached one would not be reported.
-const LISTEN_OPTIONS = { includeMetadataChanges: true }
 
 export function observeRecord<Item>(
 	reference: DocumentReference,
@@ -34,11 +33,12 @@ export function observeRecords<Item>(
 	observedQuery: Query,
 	observer: ValueObserver<Item[]>
 ): Unsubscribe {
-	return onSnapshot(observedQuery, LISTEN_OPTIONS, {
-		next(snapshot) {
+	return observeQuery(
+		observedQuery,
+		snapshot => {
 			if (snapshot.metadata.fromCache) observer.onCachedSnapshot?.()
 			else observer.onValue(snapshot.docs.map(toRecord<Item>))
 		},
-		error: observer.onError
-	})
+		observer.onError
+	)
 }

@@ -5,7 +5,6 @@ import {
 	documentId,
 	getDocsFromServer,
 	limit,
-	onSnapshot,
 	orderBy,
 	query,
 	startAfter
@@ -15,7 +14,7 @@ import { type StoreApi, createStore } from 'zustand/vanilla'
 import { type ApiError, toApiError } from '@core/api/api-error'
 import type { SortPosition } from '@core/messaging/sort-position'
 
-import { awaitResponse } from '../connection/firestore-streams'
+import { awaitResponse, observeQuery } from '../connection/firestore-streams'
 import type { ValueObserver } from '../firestore/listeners'
 import { maintainListener } from '../firestore/live-value'
 import {
@@ -90,12 +89,7 @@ export function watchLivePages<Item extends { id: string }>(
 			const items = snapshot.docs.flatMap(({ id }) => itemsById.get(id) ?? [])
 			observer.onValue({ items, isFull: items.length === pageSize })
 		}
-		return onSnapshot(
-			pageQuery,
-			{ includeMetadataChanges: true },
-			handleSnapshot,
-			observer.onError
-		)
+		return observeQuery(pageQuery, handleSnapshot, observer.onError)
 	}
 
 	async function loadMore(): Promise<void> {

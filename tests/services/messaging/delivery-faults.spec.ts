@@ -54,6 +54,16 @@ it('sends after the read of a key goes silent', async () => {
 	expect(await listDeliveredIds()).toEqual([messageId])
 })
 
+it('loads a timeline after the request for its listener goes silent', async () => {
+	await sender.deliverText(conversationId, 'Good morning')
+	await waitUntil(() => recipient.getUnreadCount(conversationId) === 1)
+	recipient.device.network.firestore.stallNextRequest(/addTarget.*sentAt/)
+
+	const timeline = await recipient.viewConversation(conversationId)
+
+	await timeline.waitForTexts(['Good morning'])
+})
+
 it('keeps a text behind a photo that is still being encrypted', async () => {
 	const messageIds = await Promise.all([queuePhoto(), sender.queueText(conversationId, 'Day 3')])
 
