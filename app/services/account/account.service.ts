@@ -61,7 +61,7 @@ export async function refreshAccount({
 	if (!authUser) throw new ApiError('unauthenticated', `userId=${userId} is not signed in`)
 
 	// The record is read first: an approval sets the claim before it changes the record.
-	const user = await fetchRecord<User>(doc(firestore, 'users', userId))
+	account.setState({ user: await fetchRecord<User>(doc(firestore, 'users', userId)) })
 	const token = await applyTimeout(authUser.getIdTokenResult(true))
-	account.setState({ user, hasVerifiedClaim: token.claims.verified === true })
+	account.setState({ hasVerifiedClaim: token.claims.verified === true })
 }
