@@ -132,3 +132,28 @@ it("deletes a removed photo's file, and keeps the draft's", async () => {
 	const reads = await Promise.allSettled(uploads.map(upload => readPostUpload(session, upload)))
 	expect(reads.map(({ status }) => status)).toEqual(['fulfilled', 'rejected'])
 })
+
+describe('a discarded post whose response was lost', () => {
+	beforeEach(async () => {
+		device.network.functions.loseResponses(/createPost/)
+		await queue.enqueuePost(post)
+		await waitUntil(async () => expect(await listPublishedPosts()).toHaveLength(1))
+	})
+
+	it('is deleted on the server', async () => {
+		await queue.discardPost(post)
+
+		await waitUntil(async () => expect(await listPublishedPosts()).toEqual([]))
+	})
+
+	it('is deleted after a restart, when it was discarded offline', async () => {
+		device.network.setAirplaneMode(true)
+		await queue.discardPost(post)
+
+		await device.restart()
+		device.network.setAirplaneMode(false)
+		startPostQueue(await openDeviceSession(device), async () => {})
+
+		await waitUntil(async () => expect(await listPublishedPosts()).toEqual([]))
+	})
+})

@@ -4,6 +4,7 @@ import { type ApiError, toApiError } from '@core/api/api-error'
 
 import { retryWithBackoff } from '../connection/retry-with-backoff'
 import type { Session } from '../session/session'
+import { listRetractedPostIds, saveRetraction, sendRetraction } from './post-retraction'
 import { uploadPostImages } from './post.service'
 import {
 	QUEUED_KEY_PREFIX,
@@ -27,6 +28,7 @@ export interface PostQueue {
 	store: StoreApi<{ posts: QueuedPost[] }>
 	/** Resolves once the post is on disk. It replaces a failed post with the same id. */
 	enqueuePost(post: OutgoingPost): Promise<void>
+	/** Also deletes the post on the server, as soon as that can be reached. */
 	discardPost(post: QueuedPost): Promise<void>
 }
 
@@ -45,8 +47,8 @@ async function publishPost(session: Session, post: QueuedPost, signal: AbortSign
 }
 
 /**
- * Resumes the posts on disk. `onSettled` runs when the server has accepted or refused a post, and
- * an accepted post leaves the queue once it has resolved.
+ * Resumes the posts on disk. `onSettled` runs when the server has accepted, refused or deleted a
+ * post, and an accepted post leaves the queue once it has resolved.
  */
 export function startPostQueue(session: Session, onSettled: () => Promise<unknown>): PostQueue {
 	const { connection, storage } = session
@@ -63,7 +65,7 @@ export function startPostQueue(session: Session, onSettled: () => Promise<unknow
 		showPost(post)
 	}
 
-	async function discardPost({ id, uploads }: QueuedPost): Promise<void> {
+	async function dequeuePost({ id, uploads }: QueuedPost): Promise<void> {
 		controllers.get(id)?.abort()
 		controllers.delete(id)
 		store.setState(({ posts }) => ({ posts: posts.filter(post => post.id !== id) }))
@@ -87,7 +89,7 @@ export function startPostQueue(session: Session, onSettled: () => Promise<unknow
 		}
 		if (session.signal.aborted) return
 		await onSettled()
-		await discardPost(post)
+		await dequeuePost(post)
 	}
 
 	function startDelivery(post: QueuedPost): void {
@@ -100,8 +102,18 @@ export function startPostQueue(session: Session, onSettled: () => Promise<unknow
 		)
 	}
 
+	function startRetraction(postId: string): void {
+		sendRetraction(session, postId).then(onSettled, error => {
+			if (!session.signal.aborted) console.warn(`Retracting postId=${postId} failed`, error)
+		})
+	}
+
 	async function restorePosts(): Promise<void> {
-		const posts = await readUnsentPosts<QueuedPost>(session, QUEUED_KEY_PREFIX)
+		const [posts, retractedIds] = await Promise.all([
+			readUnsentPosts<QueuedPost>(session, QUEUED_KEY_PREFIX),
+			listRetractedPostIds(session)
+		])
+		retractedIds.forEach(startRetraction)
 		posts.forEach(showPost)
 		posts.filter(post => post.status !== 'failed').forEach(startDelivery)
 	}
@@ -113,7 +125,11 @@ export function startPostQueue(session: Session, onSettled: () => Promise<unknow
 
 	return {
 		store,
-		discardPost,
+		async discardPost(post) {
+			await saveRetraction(session, post.id)
+			startRetraction(post.id)
+			await dequeuePost(post)
+		},
 		async enqueuePost(outgoingPost) {
 			const post: QueuedPost = { ...outgoingPost, status: 'sending', failure: null }
 			await savePost(post)

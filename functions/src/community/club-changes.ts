@@ -13,7 +13,7 @@ import {
 	getClubReference,
 	getMembershipPath
 } from './club-record'
-import { removePost } from './post-changes'
+import { removePost } from './delete-post'
 import { getSearchTerms } from './text-search'
 
 export function createClub(

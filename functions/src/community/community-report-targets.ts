@@ -6,7 +6,7 @@ import { removeClub } from './club-changes'
 import { type ClubRecord, getClubReference } from './club-record'
 import { removeComment } from './comment-changes'
 import { type CommentKey, getVisibleComment } from './comment-record'
-import { removePost } from './post-changes'
+import { removePost } from './delete-post'
 import { getPostReference, getReadablePost } from './post-record'
 
 function toReportedContent(

@@ -13,9 +13,10 @@ import { getClub, listClubMembers, listMyClubs, searchClubs } from './club-queri
 import { deleteComment, updateComment } from './comment-changes'
 import { getCommunityHome } from './community-home'
 import { createComment } from './create-comment'
+import { deletePost } from './delete-post'
 import { setPostLiked } from './likes'
 import { listComments } from './list-comments'
-import { createPost, deletePost, updatePost } from './post-changes'
+import { createPost, updatePost } from './post-changes'
 import { getPost, listMyPosts, listPosts, searchPosts } from './post-queries'
 
 export const communityHandlers: DomainHandlers<typeof communityContract> = {

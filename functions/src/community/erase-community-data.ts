@@ -5,8 +5,8 @@ import { deleteMatches, processInBatches, updateMatches } from '../platform/docu
 import { removeAnonymousBlocks } from './anonymous-blocks'
 import { removeClubMember, syncClubOwner } from './club-membership'
 import { removeComment } from './comment-changes'
+import { removePost } from './delete-post'
 import { unlinkHandle } from './handles'
-import { removePost } from './post-changes'
 
 function processMatches(
 	query: Query,

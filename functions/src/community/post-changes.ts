@@ -6,8 +6,7 @@ import { isAnonymityRequired } from '@core/community/posting-policy'
 import { prepareUploadAttachment } from '../media/upload-attachment'
 import { deleteUploads, releaseUploads } from '../media/upload-removal'
 import { assertNotBanned } from '../moderation/posting-ban'
-import type { RequestContext, ServerContext } from '../platform/context'
-import { deleteMatches } from '../platform/documents'
+import type { RequestContext } from '../platform/context'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import {
 	type PostRecord,
@@ -83,43 +82,4 @@ export function updatePost(
 		await batch.commit()
 		await deleteUploads(context, removedPaths)
 	})
-}
-
-/**
- * Erases the post's content, comments and likes. An empty record stays, so that a late retry of
- * `createPost` cannot restore it. Repeating it completes an interrupted run.
- */
-export async function removePost(context: ServerContext, postId: string): Promise<void> {
-	const { firestore } = context
-	const reference = getPostReference(firestore, postId)
-	const erasedFields: Partial<PostRecord> = {
-		...buildContentFields({ title: '', body: '', imagePaths: [] }),
-		status: 'deleted',
-		handleOwnerIds: [],
-		anonymousBlocks: [],
-		blockerIds: []
-	}
-
-	await retryOnConflict(async () => {
-		const post = await findPost(firestore, postId)
-		if (!post || post.status === 'deleted') return
-		const batch = firestore.batch().update(reference, erasedFields, post.precondition)
-		releaseUploads(context, batch, post.imagePaths)
-		await batch.commit()
-		await deleteUploads(context, post.imagePaths)
-	})
-	await Promise.all([
-		deleteMatches(reference.collection('comments')),
-		deleteMatches(reference.collection('likes'))
-	])
-}
-
-export async function deletePost(
-	context: RequestContext,
-	{ postId }: ApiInput<'deletePost'>
-): Promise<void> {
-	const post = await findPost(context.firestore, postId)
-	if (!post) return
-	assertIsAuthor(context, post)
-	await removePost(context, postId)
 }

@@ -175,6 +175,15 @@ describe('editing and deleting', () => {
 
 		expect(await listPostIds(author)).toEqual([])
 	})
+
+	it('does not publish a post whose deletion arrived before its creation', async () => {
+		const { author } = await createCommunity()
+		await author.callApi('deletePost', { postId: 'queued' })
+
+		await createPost(author, { postId: 'queued' })
+
+		expect(await listPostIds(author)).toEqual([])
+	})
 })
 
 describe('likes', () => {
