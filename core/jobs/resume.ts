@@ -1,5 +1,5 @@
 import type { User } from '../account/user'
-import { normalizeHospitalName } from '../text/text'
+import { isSameHospital } from '../text/text'
 import type { ResumeContent, ResumeEntry } from './resume.schema'
 
 // Sorts after every `YYYY-MM`.
@@ -44,7 +44,5 @@ export function isOwnHospital(
 		.filter(({ type }) => type === 'experience' || type === 'training')
 		.filter(({ to }) => to === null || to >= today.slice(0, 7))
 		.map(({ org }) => org)
-	return [affiliation, ...currentEmployers]
-		.map(normalizeHospitalName)
-		.includes(normalizeHospitalName(hospitalName))
+	return [affiliation, ...currentEmployers].some(name => isSameHospital(name, hospitalName))
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check'
 
 import {
 	countCharacters,
+	isSameHospital,
 	normalizeHospitalName,
 	normalizeLine,
 	normalizeText,
@@ -69,5 +70,11 @@ describe('normalizeHospitalName', () => {
 		expect(normalizeHospitalName('한빛 제1병원')).not.toBe(
 			normalizeHospitalName('한빛 제2병원')
 		)
+	})
+})
+
+describe('isSameHospital', () => {
+	it('keeps two names without a letter or a digit apart', () => {
+		expect(isSameHospital('○○', '△△')).toBe(false)
 	})
 })

@@ -27,3 +27,11 @@ export function normalizeHospitalName(name: string): string {
 		.toLowerCase()
 		.replace(/[^\p{L}\p{N}]/gu, '')
 }
+
+/** A name without a letter or a digit matches only itself. */
+export function isSameHospital(firstName: string, secondName: string): boolean {
+	const firstKey = normalizeHospitalName(firstName)
+	return firstKey === ''
+		? firstName === secondName
+		: firstKey === normalizeHospitalName(secondName)
+}

@@ -13,6 +13,7 @@ import { getRecord, readPage } from '../platform/documents'
 import { RECRUITER_APPROVAL_MAIL, composeRecruiterDeclineMail } from './jobs-mail'
 import { notifyUser } from './notify-user'
 import { assertCanBecomeRecruiter } from './request-recruiter-rights'
+import { syncHospitalSpelling } from './sync-hospital-spelling'
 
 interface Decision {
 	requestId: string
@@ -31,16 +32,17 @@ export function listRecruiterRequests(
 	})
 }
 
-/** Resolves to the doctor's id, or to null when the same decision is already stored. */
+/** `isRetry` means that the same decision is already stored. */
 async function commitDecision(
 	context: RequestContext,
 	transaction: Transaction,
 	{ requestId, status, declineReason }: Decision
-): Promise<string | null> {
+): Promise<{ userId: string; isRetry: boolean }> {
 	const { firestore } = context
 	const reference = firestore.doc(`recruiterRequests/${requestId}`)
 	const request = await getRecord<RecruiterRequest>(reference, transaction)
-	if (request.status === status && request.declineReason === declineReason) return null
+	if (request.status === status && request.declineReason === declineReason)
+		return { userId: request.userId, isRetry: true }
 	if (request.status !== 'pending') {
 		throw new ApiError(
 			'recruiter-request-decided',
@@ -63,14 +65,15 @@ async function commitDecision(
 		reason: declineReason,
 		subjectUserId: request.userId
 	})
-	return request.userId
+	return { userId: request.userId, isRetry: false }
 }
 
 async function decideRequest(context: RequestContext, decision: Decision): Promise<void> {
-	const userId = await context.firestore.runTransaction(transaction =>
+	const { userId, isRetry } = await context.firestore.runTransaction(transaction =>
 		commitDecision(context, transaction, decision)
 	)
-	if (userId === null) return
+	if (decision.status === 'approved') await syncHospitalSpelling(context, userId)
+	if (isRetry) return
 
 	await notifyUser(context, userId, {
 		kind: 'recruiterDecision',

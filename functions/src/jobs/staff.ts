@@ -5,7 +5,7 @@ import type { ApiInput, ApiOutput } from '@core/api/operations'
 import type { Page } from '@core/api/page'
 import type { StaffSummary } from '@core/jobs/staff'
 import { getUserSearchTerms } from '@core/members/user-search'
-import { normalizeHospitalName } from '@core/text/text'
+import { isSameHospital } from '@core/text/text'
 
 import { setVerifiedClaim } from '../account/auth-user'
 import { findOrCreateUser } from '../account/find-or-create-user'
@@ -14,13 +14,14 @@ import { sendUserMail } from '../notifications/send-user-mail'
 import type { RequestContext } from '../platform/context'
 import { getRecord, readPage } from '../platform/documents'
 import { composeInvitationMail } from './jobs-mail'
+import { syncHospitalSpelling } from './sync-hospital-spelling'
 
 /** An invitation never turns a member into staff, or moves a recruiter to another hospital. */
 function canInvite(user: User, hospitalName: string): boolean {
 	if (user.accountStatus !== 'active') return false
 	if (user.role !== 'staff') return user.role === null
 	if (!user.isRecruiter || user.recruiterHospitalName === null) return true
-	return normalizeHospitalName(user.recruiterHospitalName) === normalizeHospitalName(hospitalName)
+	return isSameHospital(user.recruiterHospitalName, hospitalName)
 }
 
 export async function inviteStaff(
@@ -47,7 +48,7 @@ export async function inviteStaff(
 			role: 'staff',
 			verification: 'verified',
 			isRecruiter: true,
-			// Rules compare this name exactly, so a repeated invitation keeps its spelling.
+			// A repeated invitation keeps the spelling of the open postings and their events.
 			recruiterHospitalName: user.isRecruiter ? user.recruiterHospitalName : hospitalName
 		} satisfies Partial<User>)
 		appendAuditEntry(context, transaction, {
@@ -56,6 +57,7 @@ export async function inviteStaff(
 			subjectUserId: id
 		})
 	})
+	await syncHospitalSpelling(context, id)
 	await sendUserMail(context, { id, email, language }, composeInvitationMail(invitation))
 	return { userId: id }
 }

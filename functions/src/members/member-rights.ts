@@ -3,6 +3,7 @@ import type { RecruiterRequest } from '@core/jobs/recruiter-request'
 
 import { closeRecruiterPostings } from '../jobs/close-recruiter-postings'
 import { RECRUITER_APPROVAL_MAIL } from '../jobs/jobs-mail'
+import { syncHospitalSpelling } from '../jobs/sync-hospital-spelling'
 import type { RequestContext } from '../platform/context'
 import { commitMemberChange } from './commit-member-change'
 import {
@@ -12,11 +13,11 @@ import {
 	appendReason
 } from './member-mail'
 
-export function grantRecruiterRights(
+export async function grantRecruiterRights(
 	context: RequestContext,
 	{ userId, hospitalName }: ApiInput<'grantRecruiterRights'>
 ): Promise<void> {
-	return commitMemberChange(context, {
+	await commitMemberChange(context, {
 		userId,
 		action: 'grantRecruiterRights',
 		fields: { isRecruiter: true, recruiterHospitalName: hospitalName },
@@ -37,6 +38,7 @@ export function grantRecruiterRights(
 			for (const request of pendingRequests.docs) transaction.update(request.ref, approval)
 		}
 	})
+	await syncHospitalSpelling(context, userId)
 }
 
 export async function revokeRecruiterRights(

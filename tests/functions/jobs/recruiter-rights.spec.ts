@@ -8,7 +8,7 @@ import {
 	createVerifiedStudent,
 	signInAgain
 } from '@tests/support/accounts'
-import { createJobPosting, createRecruiterRequest } from '@tests/support/jobs'
+import { createApplication, createJobPosting, createRecruiterRequest } from '@tests/support/jobs'
 import { createServerContext } from '@tests/support/server-context'
 import { readAuditEntries } from '@tests/support/stored-documents'
 
@@ -178,5 +178,65 @@ describe('inviteStaff', () => {
 		const { email } = await createOwner(context)
 
 		await expect(inviteStaff(email)).rejects.toMatchObject({ code: 'staff-email-in-use' })
+	})
+})
+
+describe('rights that are granted again', () => {
+	const OTHER_SPELLING = 'HANBIT UniversityHospital'
+
+	function grantRights({ id: userId }, hospitalName) {
+		return moderator.callApi('grantRecruiterRights', { userId, hospitalName })
+	}
+
+	async function approveRequest(doctor, hospitalName) {
+		const requestId = 'again'
+		await doctor.callApi('requestRecruiterRights', { requestId, hospitalName, note: 'Back' })
+		await moderator.callApi('approveRecruiterRequest', { requestId })
+	}
+
+	function inviteStaff({ email, name }, hospitalName) {
+		return moderator.callApi('inviteStaff', { email, name, hospitalName, language: 'en' })
+	}
+
+	/** Revokes the rights after one application. Resolves to a change of that application's status. */
+	async function createEarlierApplication(recruiter) {
+		const { postingId, applicantId } = await createApplication(
+			await createVerifiedDoctor(context),
+			await createJobPosting(recruiter)
+		)
+		await moderator.callApi('revokeRecruiterRights', { userId: recruiter.id, reason: 'Left' })
+		return { postingId, applicantId, status: 'interview', note: '' }
+	}
+
+	it.each([
+		['a direct grant', createRecruiter, grantRights],
+		['an approved request', createRecruiter, approveRequest],
+		['an invitation', createStaff, inviteStaff]
+	])(
+		'reach earlier applicants after %s with another spelling',
+		async (_, createCaller, grant) => {
+			const recruiter = await createCaller(context)
+			const statusChange = await createEarlierApplication(recruiter)
+
+			await grant(recruiter, OTHER_SPELLING)
+
+			await recruiter.callApi('setApplicationStatus', statusChange)
+			expect(
+				await recruiter.callApi('listRecruiterPostings', { status: null })
+			).toMatchObject({
+				items: [{ hospitalName: OTHER_SPELLING, applicantCounts: { interview: 1 } }]
+			})
+		}
+	)
+
+	it('do not reach the applicants of a hospital with a similar name', async () => {
+		const recruiter = await createRecruiter(context)
+		const statusChange = await createEarlierApplication(recruiter)
+
+		await grantRights(recruiter, 'Hanbit University Hospital 2')
+
+		await expect(recruiter.callApi('setApplicationStatus', statusChange)).rejects.toMatchObject(
+			{ code: 'not-found' }
+		)
 	})
 })

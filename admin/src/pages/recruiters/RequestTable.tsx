@@ -8,7 +8,7 @@ import {
 	type RecruiterRequest,
 	type RecruiterRequestStatus
 } from '@core/jobs/recruiter-request'
-import { normalizeHospitalName } from '@core/text/text'
+import { isSameHospital } from '@core/text/text'
 
 import { MemberCell } from '@admin/components/review/MemberLink'
 import { Badge, DateTime, EmptyState, PagedTable } from '@admin/components/ui'
@@ -29,7 +29,7 @@ export function RequestTable({ status }: { status: RecruiterRequestStatus }): Re
 		return (
 			<>
 				<p className='font-semibold'>{hospitalName}</p>
-				{normalizeHospitalName(hospitalName) !== normalizeHospitalName(affiliation) && (
+				{!isSameHospital(hospitalName, affiliation) && (
 					<p className='text-caption text-warning'>
 						{[t('requestQueue.affiliationDiffers'), affiliation]
 							.filter(Boolean)

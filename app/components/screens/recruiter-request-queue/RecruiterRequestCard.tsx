@@ -5,7 +5,7 @@ import { View } from 'react-native'
 
 import { useFormat } from '@core/hooks/useFormat'
 import type { RecruiterRequest } from '@core/jobs/recruiter-request'
-import { normalizeHospitalName } from '@core/text/text'
+import { isSameHospital } from '@core/text/text'
 
 import { FactRow } from '@/components/directory/FactRow'
 import { Avatar, Button, ListRow, Notice, RowGroup, Text } from '@/components/ui'
@@ -26,8 +26,7 @@ export function RecruiterRequestCard({
 	const { t } = useTranslation('jobs')
 	const { formatDateTime } = useFormat()
 	const getSubtitle = useMemberSubtitle()
-	const isOwnAffiliation =
-		normalizeHospitalName(hospitalName) === normalizeHospitalName(affiliation)
+	const isOwnAffiliation = isSameHospital(hospitalName, affiliation)
 
 	return (
 		<RowGroup>
