@@ -39,7 +39,7 @@ service cloud.firestore {
 			return request.auth.uid == recruiterId
 				&& isVerified(caller)
 				&& caller.isRecruiter
-				&& caller.role in ['doctor', 'staff'];
+				&& (caller.role == 'doctor' || (caller.role == 'staff' && caller.termsAcceptance != null));
 		}
 
 		// Field validation

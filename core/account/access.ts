@@ -22,6 +22,11 @@ export function hasRecruiterRights(user: User): boolean {
 	)
 }
 
+/** Members accept the terms when they register. Staff are invited, and accept them afterwards. */
+export function needsTermsAcceptance(user: User): boolean {
+	return user.role === 'staff' && user.termsAcceptance === null
+}
+
 export function hasModeratorRights(user: User): boolean {
 	return user.accountStatus === 'active' && user.isModerator
 }
@@ -36,7 +41,7 @@ export function hasAccess(access: Access, user: User, hasVerifiedClaim: boolean)
 		case 'member':
 			return hasVerifiedClaim && isMember(user)
 		case 'recruiter':
-			return hasVerifiedClaim && hasRecruiterRights(user)
+			return hasVerifiedClaim && hasRecruiterRights(user) && !needsTermsAcceptance(user)
 		case 'moderator':
 			return hasModeratorRights(user)
 	}

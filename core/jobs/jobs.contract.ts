@@ -83,7 +83,7 @@ export const jobsContract = {
 	},
 	/** `termsVersion` is the date of the terms and privacy notice that the caller accepted. */
 	acceptStaffTerms: {
-		access: 'recruiter',
+		access: 'active',
 		input: z.object({ termsVersion: z.iso.date() }),
 		output: z.void()
 	},

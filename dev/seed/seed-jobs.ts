@@ -1,12 +1,13 @@
 import { createUserRecord } from '@core/account/user'
 import { getResumePath } from '@core/jobs/resume'
+import { LEGAL_VERSION } from '@core/legal/legal-documents'
 import { DAY_MS } from '@core/time/durations'
 import { addDays, getSeoulDate } from '@core/time/seoul-date'
 
 import { setApplicationStatus, withdrawApplication } from '@functions/jobs/application-status'
 import { closePosting, publishPosting, savePostingDraft } from '@functions/jobs/edit-posting'
 import { requestRecruiterRights } from '@functions/jobs/request-recruiter-rights'
-import { inviteStaff } from '@functions/jobs/staff'
+import { acceptStaffTerms, inviteStaff } from '@functions/jobs/staff'
 import { submitApplication } from '@functions/jobs/submit-application'
 import type { RequestContext, ServerContext } from '@functions/platform/context'
 
@@ -45,6 +46,9 @@ async function seedStaff(context: ServerContext, hospital: SeedHospital): Promis
 		name,
 		hospitalName: SEED_HOSPITALS[hospital],
 		language: 'en'
+	})
+	await acceptStaffTerms(await createPastRequest(context, id, STAFF_AGE_DAYS), {
+		termsVersion: LEGAL_VERSION
 	})
 }
 

@@ -67,6 +67,10 @@ const CALLERS = {
 	doctor: { createCaller: createVerifiedDoctor, levels: [...ACTIVE, 'member'] },
 	recruiter: { createCaller: createRecruiter, levels: [...ACTIVE, 'member', 'recruiter'] },
 	staff: { createCaller: createStaff, levels: [...ACTIVE, 'recruiter'] },
+	staffWithoutTerms: {
+		createCaller: context => createStaff(context, { termsAcceptance: null }),
+		levels: ACTIVE
+	},
 	moderator: { createCaller: createModerator, levels: [...ACTIVE, 'moderator'] }
 }
 

@@ -1,7 +1,7 @@
 import { assertFails } from '@firebase/rules-unit-testing'
-import { doc, setDoc, where } from 'firebase/firestore/lite'
+import { doc, getDoc, setDoc, where } from 'firebase/firestore/lite'
 
-import { createVerifiedDoctor } from '@tests/support/accounts'
+import { createStaff, createVerifiedDoctor } from '@tests/support/accounts'
 import { buildResume } from '@tests/support/jobs'
 import { buildApiOnlyCases, describeRules } from '@tests/support/rules/describe-rules'
 import {
@@ -128,4 +128,17 @@ describe('the fields of a resume', () => {
 
 		expect(error.code).toBe('permission-denied')
 	})
+})
+
+it('hides an application from staff who have not accepted the terms', async () => {
+	const context = await createRulesContext()
+	const staff = await createStaff(context, { termsAcceptance: null })
+	const path = `applications/${staff.id}`
+	await context.firestore
+		.doc(path)
+		.set({ recruiterId: staff.id, hospitalName: staff.recruiterHospitalName })
+
+	const error = await assertFails(getDoc(doc(connectRulesClient(context, staff.token), path)))
+
+	expect(error.code).toBe('permission-denied')
 })

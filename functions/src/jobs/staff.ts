@@ -67,6 +67,8 @@ export async function acceptStaffTerms(
 	{ termsVersion }: ApiInput<'acceptStaffTerms'>
 ): Promise<void> {
 	const { caller, firestore } = context
+	if (caller.role !== 'staff')
+		throw new ApiError('permission-denied', `role is ${caller.role}; expected staff`)
 	if (caller.termsAcceptance?.version === termsVersion) return
 	await firestore.doc(`users/${caller.id}`).update({
 		termsAcceptance: { version: termsVersion, acceptedAt: context.getTime() }

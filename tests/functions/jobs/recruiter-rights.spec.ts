@@ -1,3 +1,5 @@
+import { LEGAL_VERSION } from '@core/legal/legal-documents'
+
 import {
 	createAccount,
 	createModerator,
@@ -165,8 +167,20 @@ describe('inviteStaff', () => {
 
 		await inviteStaff(invitee.email)
 
-		expect(await createJobPosting(await signInAgain(invitee))).toMatchObject({
+		const staff = await signInAgain(invitee)
+		await staff.callApi('acceptStaffTerms', { termsVersion: LEGAL_VERSION })
+		expect(await createJobPosting(staff)).toMatchObject({
 			hospitalName: 'Nuri General Hospital'
+		})
+	})
+
+	it('lets staff publish nothing until they accept the terms', async () => {
+		const invitee = await createAccount(context)
+
+		await inviteStaff(invitee.email)
+
+		await expect(createJobPosting(await signInAgain(invitee))).rejects.toMatchObject({
+			code: 'permission-denied'
 		})
 	})
 

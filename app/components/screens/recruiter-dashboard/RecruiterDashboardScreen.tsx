@@ -5,7 +5,7 @@ import ShieldOff from 'lucide-react-native/icons/shield-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { hasRecruiterRights } from '@core/account/access'
+import { hasRecruiterRights, needsTermsAcceptance } from '@core/account/access'
 
 import { HomeHeader, Screen, ScreenHeader, ScrollBody } from '@/components/layout'
 import { NotificationBell } from '@/components/notifications/NotificationBell'
@@ -44,7 +44,7 @@ export function RecruiterDashboardScreen(): ReactElement {
 	const user = useCurrentUser()
 	const isTab = useRoute().name === 'Postings'
 	const isRecruiter = hasRecruiterRights(user)
-	const needsTerms = user.role === 'staff' && user.termsAcceptance === null
+	const needsTerms = needsTermsAcceptance(user)
 	const newPostingButton = isRecruiter && !needsTerms && (
 		<IconButton
 			icon={Plus}
