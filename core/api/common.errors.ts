@@ -12,6 +12,8 @@ export const commonErrors = defineStrings({
 		'invalid-input': 'Some of what you entered is not valid. Check it and try again.',
 		'not-found': 'This is no longer available.',
 		conflict: 'This was changed a moment ago. Refresh and try again.',
+		'already-saved':
+			'Your first attempt was saved after all, without these changes. Go back to see it.',
 		'rate-limited':
 			'You have reached the limit of {{maxCount}}. Try again in {{retryAfterMinutes}} min.'
 	},
@@ -26,6 +28,8 @@ export const commonErrors = defineStrings({
 		'invalid-input': '입력한 내용을 확인하고 다시 시도해 주세요.',
 		'not-found': '더 이상 볼 수 없는 항목이에요.',
 		conflict: '방금 내용이 바뀌었어요. 새로고침한 뒤 다시 시도해 주세요.',
+		'already-saved':
+			'처음 보낸 내용이 이미 저장돼서, 바꾼 내용은 반영되지 않았어요. 이전 화면에서 확인해 주세요.',
 		'rate-limited':
 			'최대 {{maxCount}}회까지 가능해요. {{retryAfterMinutes}}분 뒤에 다시 시도해 주세요.'
 	}

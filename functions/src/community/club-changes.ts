@@ -3,6 +3,7 @@ import type { ApiInput } from '@core/api/operations'
 import { getClubBoardId } from '@core/community/board'
 
 import { assertNotBanned } from '../moderation/posting-ban'
+import { assertSameRequest } from '../platform/assert-same-request'
 import type { RequestContext, ServerContext } from '../platform/context'
 import { deleteMatches, findRecord, getRecord, processInBatches } from '../platform/documents'
 import { retryOnConflict } from '../platform/retry-on-conflict'
@@ -28,7 +29,7 @@ export function createClub(
 			findRecord<ClubRecord>(reference),
 			assertNotBanned(context)
 		])
-		if (storedClub?.ownerId === caller.id) return
+		if (storedClub?.ownerId === caller.id) return assertSameRequest(storedClub, details)
 		if (storedClub) throw new ApiError('conflict', `clubId=${clubId} is in use`)
 		assertCanJoinClub(context, details)
 

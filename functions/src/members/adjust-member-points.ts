@@ -2,6 +2,7 @@ import type { User } from '@core/account/user'
 import type { ApiInput } from '@core/api/operations'
 
 import { appendAuditEntry } from '../moderation/audit-log'
+import { assertSameRequest } from '../platform/assert-same-request'
 import type { RequestContext } from '../platform/context'
 import { getRecord } from '../platform/documents'
 import { applyPointChange } from '../points/apply-point-change'
@@ -16,11 +17,11 @@ export function adjustMemberPoints(
 
 	return context.firestore.runTransaction(async transaction => {
 		assertActionAvailable(action, await getRecord<User>(target, transaction))
-		const { isRetry } = await applyPointChange(context, transaction, {
+		const { entry, isRetry } = await applyPointChange(context, transaction, {
 			...input,
 			kind: 'adjustment'
 		})
-		if (isRetry) return
+		if (isRetry) return assertSameRequest(entry, { delta: input.delta, reason: input.reason })
 		appendAuditEntry(context, transaction, {
 			action,
 			target,

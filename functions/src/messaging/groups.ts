@@ -9,6 +9,7 @@ import {
 	isGroupManager
 } from '@core/messaging/conversation'
 
+import { assertSameRequest } from '../platform/assert-same-request'
 import type { RequestContext } from '../platform/context'
 import { findRecord } from '../platform/documents'
 import { assertConversationType, getCallerConversation } from './conversation-access'
@@ -71,7 +72,13 @@ export function createGroup(
 			firestore.doc(getConversationPath(conversationId)),
 			transaction
 		)
-		if (existing?.memberIds.includes(caller.id)) return existing
+		if (existing?.memberIds.includes(caller.id)) {
+			assertSameRequest(
+				{ ...existing, memberIds: new Set(existing.memberIds) },
+				{ title, memberIds: new Set([caller.id, ...userIds]) }
+			)
+			return existing
+		}
 		if (existing) throw new ApiError('conflict', `conversationId=${conversationId} is in use`)
 
 		const members = await getJoiningMembers(context, transaction, [caller.id], userIds)

@@ -28,6 +28,14 @@ describe('creating and editing', () => {
 		})
 	})
 
+	it('refuses a retry with other details', async () => {
+		const { owner, clubId } = await createOwnedClub()
+
+		await expect(createClub(owner, { clubId, isStudentClub: true })).rejects.toMatchObject({
+			code: 'already-saved'
+		})
+	})
+
 	it('refuses a name of 41 characters', async () => {
 		await expect(createOwnedClub({ name: '산'.repeat(41) })).rejects.toMatchObject({
 			message: 'name.length is 41; the maximum is 40'

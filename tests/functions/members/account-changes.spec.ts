@@ -88,6 +88,12 @@ describe('adjustMemberPoints', () => {
 		})
 	})
 
+	it('refuses a retry with another amount', async () => {
+		await adjustPoints(5000, 'entry')
+
+		await expect(adjustPoints(500, 'entry')).rejects.toMatchObject({ code: 'already-saved' })
+	})
+
 	it('refuses to take the balance below 0', async () => {
 		await expect(adjustPoints(-1)).rejects.toMatchObject({ code: 'insufficient-points' })
 	})

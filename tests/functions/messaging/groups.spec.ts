@@ -51,7 +51,7 @@ describe('groups', () => {
 		const { context, conversationId, creator, second, third, outsider } =
 			await createGroupOfThree()
 		const requests = [
-			['createGroup', { title: 'Night duty', userIds: [second.id] }],
+			['createGroup', { title: 'Night duty', userIds: [third.id, second.id] }],
 			['renameGroup', { title: 'Day duty' }],
 			['addGroupMembers', { userIds: [outsider.id] }],
 			['removeGroupMember', { userId: third.id }]
@@ -70,6 +70,18 @@ describe('groups', () => {
 			{ type: 'removed', userIds: [third.id] },
 			{ type: 'left', actorId: second.id }
 		])
+	})
+
+	it('refuses a retried creation that leaves a member out', async () => {
+		const { conversationId, creator, second } = await createGroupOfThree()
+
+		const result = creator.callApi('createGroup', {
+			conversationId,
+			title: 'Night duty',
+			userIds: [second.id]
+		})
+
+		await expect(result).rejects.toMatchObject({ code: 'already-saved' })
 	})
 
 	it('refuses the 201st member and names the limit', async () => {
