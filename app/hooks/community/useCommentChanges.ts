@@ -1,6 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query'
+import { type InfiniteData, useQueryClient } from '@tanstack/react-query'
 
+import { toApiError } from '@core/api/api-error'
 import type { ApiRequest } from '@core/api/operations'
+import type { Page } from '@core/api/page'
 import type { PostComment, VisibleComment } from '@core/community/comment'
 import { updatePagedItems } from '@core/hooks/usePagedQuery'
 
@@ -17,9 +19,20 @@ interface CommentChanges {
 export function useCommentChanges(postId: string): CommentChanges {
 	const { callApi } = useSession()
 	const queryClient = useQueryClient()
+	const queryKey = [...COMMUNITY_KEYS.comments, postId]
+
+	function isCommentListed(commentId: string): boolean {
+		const pages =
+			queryClient.getQueryData<InfiniteData<Page<PostComment>>>(queryKey)?.pages ?? []
+		return pages.some(({ items }) => items.some(({ id }) => id === commentId))
+	}
+
+	function reloadThread(): void {
+		void queryClient.invalidateQueries({ queryKey })
+		void queryClient.invalidateQueries({ queryKey: [...COMMUNITY_KEYS.post, postId] })
+	}
 
 	function showComment(comment: PostComment, countDelta: number): void {
-		const queryKey = [...COMMUNITY_KEYS.comments, postId]
 		// A page that is still loading would be joined to the comments from before this change.
 		void queryClient.cancelQueries({
 			queryKey,
@@ -38,12 +51,14 @@ export function useCommentChanges(postId: string): CommentChanges {
 		async addComment(fields) {
 			try {
 				const comment = await callApi('createComment', { ...fields, postId })
-				showComment(comment, 1)
+				showComment(comment, isCommentListed(comment.id) ? 0 : 1)
 				if (comment.status === 'visible' && comment.author.kind === 'anonymous') {
 					const ownAnonHandle = comment.author.anonHandle
 					updateCachedPost(queryClient, postId, () => ({ ownAnonHandle }))
 				}
 			} catch (error) {
+				// Without a response the comment may be published, which its author must see.
+				if (toApiError(error).code === 'unavailable') reloadThread()
 				invalidatePostingAccess(queryClient)
 				throw error
 			}
