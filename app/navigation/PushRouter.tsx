@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { PushPayload } from '@core/notifications/notification'
 
 import { useNotificationRouting } from '@/components/notifications/useNotificationRouting'
+import { getPushQueryKeys } from '@/hooks/notifications/push-query-keys'
 import { usePushTokenQuery } from '@/hooks/notifications/usePushTokenQuery'
 import { useIsAppActive } from '@/hooks/useIsAppActive'
 import { useSession } from '@/hooks/useSession'
@@ -13,7 +14,7 @@ import { useToast } from '@/hooks/useToast'
 /** Announces each push, and opens the screen of a tapped one. */
 export function PushRouter(): null {
 	const { t } = useTranslation('notifications')
-	const { pushGateway } = useSession()
+	const { pushGateway, userId } = useSession()
 	const { isTargetOpen, openTarget } = useNotificationRouting()
 	const { showInfo } = useToast()
 	const queryClient = useQueryClient()
@@ -21,8 +22,8 @@ export function PushRouter(): null {
 	const pushToken = usePushTokenQuery().data
 
 	const handlePush = useEffectEvent((payload: PushPayload) => {
-		// Listeners keep messages current. Any other push means that a fetched record has changed.
-		if (payload.kind !== 'message') void queryClient.invalidateQueries()
+		for (const queryKey of getPushQueryKeys(payload, userId))
+			void queryClient.invalidateQueries({ queryKey })
 
 		const title = t(`kinds.${payload.kind}`)
 		if (isAppActive && !isTargetOpen(payload))

@@ -1,4 +1,9 @@
-import { type UseQueryOptions, type UseQueryResult, useQuery } from '@tanstack/react-query'
+import {
+	type QueryKey,
+	type UseQueryOptions,
+	type UseQueryResult,
+	useQuery
+} from '@tanstack/react-query'
 
 import type { Profile } from '@core/directory/profile'
 import { MINUTE_MS } from '@core/time/durations'
@@ -8,12 +13,16 @@ import type { Session } from '@/services/session/session'
 
 import { useSession } from '../useSession'
 
+export function getProfileKey(userId: string): QueryKey {
+	return ['profile', userId]
+}
+
 export function getProfileQueryOptions(
 	session: Session,
 	userId: string
 ): UseQueryOptions<Profile | null> {
 	return {
-		queryKey: ['profile', userId],
+		queryKey: getProfileKey(userId),
 		queryFn: () => fetchProfile(session, userId),
 		staleTime: 10 * MINUTE_MS,
 		meta: { isPersisted: true }

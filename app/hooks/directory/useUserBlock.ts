@@ -2,17 +2,33 @@ import { useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
-import { setUserBlocked } from '@/services/directory/block.service'
+import type { UserBlock } from '@core/directory/user-block'
+import { type PagedQuery, usePagedQuery } from '@core/hooks/usePagedQuery'
 
+import { fetchBlocks, setUserBlocked } from '@/services/directory/block.service'
+
+import { COMMUNITY_KEYS } from '../community/community-cache'
 import { useConfirm } from '../useConfirm'
 import { useSession } from '../useSession'
 import { useToast } from '../useToast'
+
+const USER_BLOCKS_KEY = ['userBlocks']
 
 interface UserBlockControls {
 	isBlocked: boolean
 	/** Asks for confirmation first. */
 	blockUser(name: string): Promise<void>
 	unblockUser(): Promise<void>
+}
+
+export function useUserBlocksQuery(): PagedQuery<UserBlock> {
+	const session = useSession()
+	return usePagedQuery({
+		queryKey: USER_BLOCKS_KEY,
+		fetchPage: cursor => fetchBlocks(session, cursor),
+		isPersisted: true,
+		staleTime: 0
+	})
 }
 
 export function useUserBlock(userId: string): UserBlockControls {
@@ -29,8 +45,9 @@ export function useUserBlock(userId: string): UserBlockControls {
 	async function saveBlock(shouldBlock: boolean): Promise<void> {
 		await setUserBlocked(session, userId, shouldBlock)
 		showSuccess(shouldBlock ? t('block.blocked') : t('block.unblocked'))
+		void queryClient.invalidateQueries({ queryKey: USER_BLOCKS_KEY })
 		// The server filters boards and comments by the block list.
-		void queryClient.invalidateQueries()
+		void queryClient.invalidateQueries({ queryKey: COMMUNITY_KEYS.all })
 	}
 
 	async function blockUser(name: string): Promise<void> {

@@ -14,7 +14,7 @@ import type { SurveyForm, SurveySummary } from '@core/surveys/survey'
 import { useSession } from '../useSession'
 import { useStoredSurveyDraft } from './useSurveyDraft'
 
-const OPEN_SURVEYS_QUERY_KEY = ['openSurveys']
+export const OPEN_SURVEYS_QUERY_KEY = ['openSurveys']
 
 type SurveySubmission = Omit<ApiRequest<'submitSurveyResponse'>, 'surveyId'>
 type SurveyOutcome = { state: 'answered'; reward: number } | { state: 'full' | 'closed' }

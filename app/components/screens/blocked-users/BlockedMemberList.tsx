@@ -4,25 +4,16 @@ import { useTranslation } from 'react-i18next'
 
 import type { UserBlock } from '@core/directory/user-block'
 import { useFormat } from '@core/hooks/useFormat'
-import { usePagedQuery } from '@core/hooks/usePagedQuery'
 
 import { MemberAvatar } from '@/components/directory/MemberAvatar'
 import { PagedList } from '@/components/layout'
 import { Button, EmptyState, ListRow, RowGroup, RowsSkeleton } from '@/components/ui'
 import { useProfileQuery } from '@/hooks/directory/useProfileQuery'
-import { useUserBlock } from '@/hooks/directory/useUserBlock'
-import { useSession } from '@/hooks/useSession'
-import { fetchBlocks } from '@/services/directory/block.service'
+import { useUserBlock, useUserBlocksQuery } from '@/hooks/directory/useUserBlock'
 
 export function BlockedMemberList(): ReactElement {
 	const { t } = useTranslation('settings')
-	const session = useSession()
-	const query = usePagedQuery({
-		queryKey: ['userBlocks'],
-		fetchPage: cursor => fetchBlocks(session, cursor),
-		isPersisted: true,
-		staleTime: 0
-	})
+	const query = useUserBlocksQuery()
 
 	return (
 		<PagedList

@@ -1,12 +1,20 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { ApiError } from '@core/api/api-error'
+
+import { useOpenSurveysQuery } from '@/hooks/surveys/useSurveyQueries'
+import { PushRouter } from '@/navigation/PushRouter'
 
 import { NO_POSTING_BAN, buildComment, buildPostDetail } from '@tests/support/community-views'
 import { pressButton } from '@tests/support/press'
 import { renderScreen } from '@tests/support/render-screen'
 
 import { PostDetailScreen } from './PostDetailScreen'
+
+jest.mock('@/services/directory/block.service', () => ({
+	...jest.requireActual('@/services/directory/block.service'),
+	setUserBlocked: async () => {}
+}))
 
 const NAMED_INPUT_LABEL = 'Comment with my name'
 
@@ -89,6 +97,23 @@ it('resends a failed comment under the same id', async () => {
 	expect(createComment.mock.calls[1]).toEqual(createComment.mock.calls[0])
 })
 
+it('shows a comment that was published although its response was lost', async () => {
+	let storedComments = []
+	await renderThread({
+		api: {
+			listComments: () => ({ items: storedComments, nextCursor: null }),
+			createComment({ commentId, body }) {
+				storedComments = [buildComment(commentId, { body })]
+				throw new ApiError('unavailable', 'Injected failure')
+			}
+		}
+	})
+
+	await sendComment('Thank you')
+
+	expect(await screen.findByRole('button', { name: 'Reply to Anon 2' })).toBeOnTheScreen()
+})
+
 it('keeps a comment with a resident registration number when the warning is declined', async () => {
 	await renderThread()
 
@@ -145,4 +170,57 @@ it('attributes the post of a deleted account to "deleted member"', async () => {
 	await renderThread({ post: { author: { kind: 'deleted' } } })
 
 	expect(screen.getByText('deleted member')).toBeOnTheScreen()
+})
+
+describe('beside an unrelated query', () => {
+	let api, session
+
+	function ThreadWithSurveyQuery(props) {
+		useOpenSurveysQuery()
+		return (
+			<>
+				<PostDetailScreen {...props} />
+				<PushRouter />
+			</>
+		)
+	}
+
+	beforeEach(async () => {
+		api = {
+			...NO_POSTING_BAN,
+			getPost: () => buildPostDetail(),
+			listComments: jest.fn(() => ({
+				items: [
+					buildComment('first', {
+						author: { kind: 'named', id: 'yuna', name: 'Han Yuna', photoPath: null }
+					})
+				],
+				nextCursor: null
+			})),
+			listOpenSurveys: jest.fn(() => ({ items: [], nextCursor: null }))
+		}
+		;({ session } = await renderScreen(ThreadWithSurveyQuery, {
+			params: { postId: 'post' },
+			api
+		}))
+		await screen.findByText('Han Yuna')
+	})
+
+	it('reloads only the thread after a push about a comment', async () => {
+		act(() =>
+			session.pushGateway.emitReceive({ kind: 'comment', targetId: 'post', createdAt: 1 })
+		)
+
+		await waitFor(() => expect(api.listComments).toHaveBeenCalledTimes(2))
+		expect(api.listOpenSurveys).toHaveBeenCalledTimes(1)
+	})
+
+	it('reloads only the thread after a member is blocked', async () => {
+		await pressButton('Options for the comment by Han Yuna')
+		await pressButton('Block Han Yuna')
+		await pressButton('Block')
+
+		await waitFor(() => expect(api.listComments).toHaveBeenCalledTimes(2))
+		expect(api.listOpenSurveys).toHaveBeenCalledTimes(1)
+	})
 })
