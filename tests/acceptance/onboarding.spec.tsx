@@ -79,6 +79,21 @@ describe('sign-in', () => {
 		expect(await app.findByText('Enter your code')).toBeOnTheScreen()
 	})
 
+	it('offers a retry of the same code after a server error', async () => {
+		const app = renderAppOnDevice(await createTestDevice())
+		const code = await receiveCode(app, createEmail())
+		const error = { status: 'INTERNAL', details: { code: 'internal', parameters: {} } }
+		jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce({
+			status: 500,
+			json: async () => ({ error })
+		})
+
+		fireEvent.changeText(app.getByLabelText('Six-digit code'), code)
+		await app.pressButton('Try again')
+
+		expect(await app.findByText('Get verified')).toBeOnTheScreen()
+	})
+
 	it('takes a member on their own device to the tabs', async () => {
 		const doctor = await createVerifiedDoctor(context)
 		const app = renderAppOnDevice(await createTestDevice())

@@ -12,7 +12,9 @@ export function useSignInError(error: Error | null): SignInError {
 	const getErrorMessage = useErrorMessage()
 	if (!error) return {}
 
-	const isRetryable = isConnectionError(error) || toApiError(error).code === 'mail-unavailable'
+	const { code } = toApiError(error)
+	const isRetryable =
+		isConnectionError(error) || code === 'mail-unavailable' || code === 'internal'
 	return isRetryable
 		? { retryMessage: getErrorMessage(error) }
 		: { fieldError: getErrorMessage(error) }
