@@ -64,6 +64,15 @@ describe('the jobs list', () => {
 		expect(app.queryByText(posting.title)).toBeNull()
 	})
 
+	it('shows "No postings match these filters" for a region without postings', async () => {
+		const app = await renderJobsList()
+
+		await app.pressButton('Region')
+		await app.pressControl('radio', 'Ulsan')
+
+		expect(await app.findByText('No postings match these filters')).toBeOnTheScreen()
+	})
+
 	it('remembers the saved toggle, which lists only bookmarked postings', async () => {
 		const otherPosting = await createListedPosting()
 		const app = await renderJobsList()

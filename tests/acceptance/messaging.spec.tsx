@@ -151,6 +151,32 @@ describe('direct messages', () => {
 		await waitForTextRemoval(app, 'Good morning')
 	})
 
+	it('deletes a message for the member after a long press', async () => {
+		const { app } = await openColleagueConversation()
+
+		await openMessageOptions(app, 'Good morning')
+		await app.pressButton('Delete for me')
+		await app.pressButton('Delete')
+
+		await waitForTextRemoval(app, 'Good morning')
+	})
+
+	it('reports a message after a long press, with its verified text', async () => {
+		const { app, context, seoyeon } = await openColleagueConversation()
+
+		await openMessageOptions(app, 'Good morning')
+		await app.pressButton('Report')
+		await app.pressControl('radio', /Spam/)
+		await app.pressButton('Send report')
+
+		await app.findByText(/A moderator will review it/)
+		expect(
+			await listRecords(
+				context.firestore.collection('reports').where('reporterId', '==', seoyeon.id)
+			)
+		).toMatchObject([{ snapshot: { text: 'Good morning', isVerified: true } }])
+	})
+
 	it('asks before sending to a verified contact whose key has changed', async () => {
 		const { app, jiho } = await openColleagueConversation()
 		for (const name of ['More options', 'Safety number', 'Mark as verified', 'Back'])
@@ -258,6 +284,21 @@ describe('shooter', () => {
 })
 
 describe('groups', () => {
+	it('renames a group from the screen that lists its members', async () => {
+		const [creator, member] = await createDoctors(createSharedServerContext(), 2)
+		await createStoredGroup([creator, member])
+		const app = await renderApp(creator)
+		for (const name of [/Night duty/, 'More options', 'Group details'])
+			await app.pressButton(name)
+		await app.findByText(member.name)
+
+		await app.pressButton('Rename group')
+		fireEvent.changeText(await app.findByLabelText('Group name'), 'Day duty')
+		await app.pressButton('Save')
+
+		expect(await app.findByText('Day duty')).toBeOnTheScreen()
+	})
+
 	it('closes the timeline of a member who is removed while reading it', async () => {
 		const [creator, member] = await createDoctors(createSharedServerContext(), 2)
 		const { conversationId, storeMessage } = await createStoredGroup([creator, member])

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native'
+import { act, fireEvent } from '@testing-library/react-native'
 
 import { getMemberPath } from '@core/messaging/conversation'
 
@@ -108,6 +108,18 @@ describe('whisper', () => {
 			{ expiresAt: null },
 			{ expiresAt: null }
 		])
+	})
+
+	it('starts with the chosen timer, which its conversation shows as a badge', async () => {
+		const app = await renderApp((await createColleagues()).seoyeon)
+		await app.findByText('Good morning')
+
+		await app.pressButton('New whisper')
+		await app.pressControl('radio', '1 min')
+		fireEvent.press((await app.findAllByRole('button', { name: /Park Jiho/ }))[0])
+
+		await app.findByPlaceholderText('Whisper')
+		expect(app.getByText('1 min')).toBeOnTheScreen()
 	})
 
 	it('offers no copy and no reply', async () => {

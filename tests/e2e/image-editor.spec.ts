@@ -1,5 +1,8 @@
 import sharp from 'sharp'
 
+import { createId } from '@core/id'
+
+import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { createDevServerContext } from '@dev/server-context'
 import { createAccount } from '@tests/support/accounts'
 
@@ -101,6 +104,33 @@ test('a small JPEG with GPS tags is stored with no EXIF and no uid in its path',
 
 	const { format, width, exif } = await image.metadata()
 	expect({ format, width, exif }).toEqual({ format: 'jpeg', width: 320, exif: undefined })
+	expect(path).not.toContain(account.id)
+})
+
+test('a JPEG with GPS tags in a post is stored with no EXIF and no uid in its path', async ({
+	browser
+}) => {
+	const { firestore, mediaStore } = createDevServerContext()
+	const title = createId()
+	const account = SEED_ACCOUNTS.radiologist
+	const page = await openApp(browser, { account })
+	await page.getByRole('tab', { name: 'Community' }).click()
+	await page.getByRole('button', { name: /^Radiology/ }).click()
+	await page.getByRole('button', { name: 'Write a post' }).last().click()
+	await page.getByRole('textbox', { name: 'Title' }).fill(title)
+	await page.getByRole('textbox', { name: 'Text' }).fill('What do you see?')
+
+	await page.getByRole('button', { name: 'Add a photo' }).click()
+	await pickImage(page, { jpeg: await createMarkedJpeg(320, 240) })
+	await expect(page.getByRole('button', { name: 'Remove Photo 1' })).toBeVisible()
+	await page.getByRole('button', { name: /^Post as/ }).click()
+
+	const posts = firestore.collection('posts').where('authorId', '==', account.id)
+	const findPost = async () => (await posts.get()).docs.find(post => post.get('title') === title)
+	await expect.poll(findPost).toBeDefined()
+	const [path] = (await findPost()).get('imagePaths')
+	const { format, exif } = await sharp(await mediaStore.readObject(path)).metadata()
+	expect({ format, exif }).toEqual({ format: 'jpeg', exif: undefined })
 	expect(path).not.toContain(account.id)
 })
 

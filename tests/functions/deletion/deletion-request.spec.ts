@@ -28,6 +28,14 @@ describe('requestDeletion', () => {
 		expect(dueAt).toBe(Date.parse('2027-03-08T00:00:00Z'))
 	})
 
+	it('shows its due date at the next sign-in', async () => {
+		const { account, dueAt } = await createRequest()
+
+		const { callApi } = await signInAgain(account)
+
+		expect(await callApi('getDeletionRequest', {})).toMatchObject({ dueAt })
+	})
+
 	it('hides the profile at once', async () => {
 		const { account } = await createRequest()
 

@@ -56,6 +56,13 @@ it('keeps a title that is too long, and names the limit', async () => {
 	expect(screen.getByLabelText('Title')).toHaveDisplayValue(title)
 })
 
+it("lets a title's 100th syllable be finished, with a counter and no maxLength", async () => {
+	await renderComposer({ title: `${'가'.repeat(99)}하` })
+
+	expect(screen.getByText('100 / 100', { includeHiddenElements: true })).toBeOnTheScreen()
+	expect(screen.getByLabelText('Title')).not.toHaveProp('maxLength')
+})
+
 it('does not save the draft again when a syllable is committed after posting', async () => {
 	const { session, createPost } = await renderComposer()
 	await pressButton('Post anonymously')

@@ -166,6 +166,28 @@ it('reports a comment with its reason', async () => {
 	)
 })
 
+it('lets its author delete the post', async () => {
+	const deletePost = jest.fn()
+	await renderThread({ post: { isOwn: true }, api: { deletePost } })
+
+	await pressButton('More options')
+	await pressButton('Delete')
+	await screen.findByText('Delete this post?')
+	await pressButton('Delete')
+
+	await screen.findByText('Post deleted')
+	expect(deletePost).toHaveBeenCalledWith({ postId: 'post' })
+})
+
+it('offers another member neither to edit nor to delete the post', async () => {
+	await renderThread()
+
+	await pressButton('More options')
+
+	await screen.findByRole('button', { name: 'Report' })
+	expect(screen.queryAllByRole('button', { name: /^(Edit|Delete)$/ })).toHaveLength(0)
+})
+
 it('attributes the post of a deleted account to "deleted member"', async () => {
 	await renderThread({ post: { author: { kind: 'deleted' } } })
 
