@@ -6,6 +6,7 @@ import { isAnonymityRequired } from '@core/community/posting-policy'
 import { prepareUploadAttachment } from '../media/upload-attachment'
 import { deleteUploads, releaseUploads } from '../media/upload-removal'
 import { assertNotBanned } from '../moderation/posting-ban'
+import { assertSameRequest } from '../platform/assert-same-request'
 import type { RequestContext } from '../platform/context'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import {
@@ -24,17 +25,15 @@ async function addPost(
 	{ postId, ...fields }: ApiInput<'createPost'>
 ): Promise<void> {
 	const { caller, firestore } = context
-	const board = getBoard(fields.boardId)
 	const [attachUploads] = await Promise.all([
 		prepareUploadAttachment(context, 'post', fields.imagePaths),
-		assertCanPost(context, board)
+		assertCanPost(context, getBoard(fields.boardId))
 	])
 
 	const post = buildPostRecord({
 		...fields,
 		id: postId,
 		authorId: caller.id,
-		isAnonymous: fields.isAnonymous || isAnonymityRequired(board),
 		createdAt: context.getTime()
 	})
 	const batch = firestore.batch().create(getPostReference(firestore, postId), post)
@@ -44,16 +43,22 @@ async function addPost(
 
 export async function createPost(
 	context: RequestContext,
-	input: ApiInput<'createPost'>
+	{ postId, ...input }: ApiInput<'createPost'>
 ): Promise<void> {
+	const fields = {
+		...input,
+		isAnonymous: input.isAnonymous || isAnonymityRequired(getBoard(input.boardId))
+	}
 	try {
-		await addPost(context, input)
+		await addPost(context, { ...fields, postId })
 	} catch (error) {
 		// A repeated request fails on the first one's post or uploads, even while that one is running.
-		const storedPost = await findPost(context.firestore, input.postId)
+		const storedPost = await findPost(context.firestore, postId)
 		if (!storedPost) throw error
 		if (storedPost.authorId !== context.caller.id)
-			throw new ApiError('conflict', `postId=${input.postId} is in use`)
+			throw new ApiError('conflict', `postId=${postId} is in use`)
+		if (storedPost.status === 'deleted' || storedPost.isEdited) return
+		assertSameRequest(storedPost, fields)
 	}
 }
 

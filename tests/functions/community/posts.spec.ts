@@ -43,6 +43,15 @@ describe('createPost', () => {
 		expect(await listPostIds(author)).toEqual(['repeated'])
 	})
 
+	it('refuses an anonymous retry of a post that is published under its name', async () => {
+		const { author } = await createCommunity()
+		const postId = await createPost(author)
+
+		await expect(createPost(author, { postId, isAnonymous: true })).rejects.toMatchObject({
+			code: 'already-saved'
+		})
+	})
+
 	it.each([
 		[{ title: '가'.repeat(101) }, 'title.length is 101; the maximum is 100'],
 		[{ body: 'a'.repeat(5001) }, 'body.length is 5001; the maximum is 5000'],
