@@ -10,6 +10,11 @@ export interface OperationContract {
 	output: z.ZodType
 	/** Calls with the same value of `input[idField]` are retries, and count once. */
 	rateLimit?: { name: RateLimitName; idField: string }
+	/**
+	 * For a member's operation that writes nothing and needs only the caller's id. Its handler runs
+	 * while the caller is authorised, which saves a round trip, and a refusal discards the result.
+	 */
+	isEagerRead?: true
 }
 
 /** Operations by name. A name is unique across all domains. */

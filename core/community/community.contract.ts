@@ -41,20 +41,32 @@ export const communityContract = {
 
 	listPosts: {
 		access: 'member',
+		isEagerRead: true,
 		input: pageSchema.extend({ boardId: boardIdSchema, sort: z.enum(POST_SORTS) }),
 		output: z.custom<Page<PostSummary>>()
 	},
 	/** A null `boardId` searches every board. */
 	searchPosts: {
 		access: 'member',
+		isEagerRead: true,
 		input: pageSchema.extend({
 			boardId: boardIdSchema.nullable(),
 			phrase: createLineSchema({ max: LIMITS.searchQueryLength })
 		}),
 		output: z.custom<Page<PostSummary>>()
 	},
-	listMyPosts: { access: 'member', input: pageSchema, output: z.custom<Page<PostSummary>>() },
-	getPost: { access: 'member', input: postKeySchema, output: z.custom<PostDetail>() },
+	listMyPosts: {
+		access: 'member',
+		isEagerRead: true,
+		input: pageSchema,
+		output: z.custom<Page<PostSummary>>()
+	},
+	getPost: {
+		access: 'member',
+		isEagerRead: true,
+		input: postKeySchema,
+		output: z.custom<PostDetail>()
+	},
 	createPost: {
 		access: 'member',
 		input: postContentSchema.extend({ boardId: boardIdSchema, isAnonymous: z.boolean() }),
@@ -72,6 +84,7 @@ export const communityContract = {
 
 	listComments: {
 		access: 'member',
+		isEagerRead: true,
 		input: postKeySchema.extend(pageSchema.shape),
 		output: z.custom<Page<PostComment>>()
 	},
@@ -103,15 +116,27 @@ export const communityContract = {
 	/** Largest first. An empty `phrase` matches every club that has a member. */
 	searchClubs: {
 		access: 'member',
+		isEagerRead: true,
 		input: pageSchema.extend({
 			phrase: createLineSchema({ min: 0, max: LIMITS.searchQueryLength })
 		}),
 		output: z.custom<Page<Club>>()
 	},
-	listMyClubs: { access: 'member', input: pageSchema, output: z.custom<Page<Club>>() },
-	getClub: { access: 'member', input: clubKeySchema, output: z.custom<Club>() },
+	listMyClubs: {
+		access: 'member',
+		isEagerRead: true,
+		input: pageSchema,
+		output: z.custom<Page<Club>>()
+	},
+	getClub: {
+		access: 'member',
+		isEagerRead: true,
+		input: clubKeySchema,
+		output: z.custom<Club>()
+	},
 	listClubMembers: {
 		access: 'member',
+		isEagerRead: true,
 		input: clubKeySchema.extend(pageSchema.shape),
 		output: z.custom<Page<ClubMember>>()
 	},

@@ -107,6 +107,7 @@ export const messagingContract = {
 	 */
 	checkDelivery: {
 		access: 'member',
+		isEagerRead: true,
 		input: messageLocatorSchema,
 		output: z.custom<{ isStored: true } | { isStored: false; conversation: Conversation }>()
 	},
@@ -125,6 +126,7 @@ export const messagingContract = {
 	deleteMessageForEveryone: { access: 'member', input: messageLocatorSchema, output: z.void() },
 	getMessageImageUrl: {
 		access: 'member',
+		isEagerRead: true,
 		input: messageLocatorSchema,
 		output: z.custom<{ url: string }>()
 	}

@@ -117,3 +117,25 @@ it.each(Object.entries(OPERATIONS).map(([operation, { access }]) => [operation, 
 		expect(Object.fromEntries(codes)).toEqual(Object.fromEntries(expectedCodes))
 	}
 )
+
+it('starts only read operations of members before the caller is authorised', () => {
+	const eagerReads = Object.entries(OPERATIONS).filter(([, { isEagerRead }]) => isEagerRead)
+
+	for (const [operation, { access, rateLimit }] of eagerReads) {
+		expect({ operation, access, rateLimit }).toEqual({
+			operation: expect.stringMatching(/^(check|get|list|search)/),
+			access: 'member'
+		})
+	}
+})
+
+it.each(['revoked', 'suspended', 'staff'])(
+	'withholds the result of an eager read from a %s caller',
+	async callerName => {
+		const { callApi, refusal = 'permission-denied' } = callers.find(
+			({ name }) => name === callerName
+		)
+
+		await expect(callApi('listMyPosts', {})).rejects.toMatchObject({ code: refusal })
+	}
+)

@@ -1,8 +1,8 @@
 import type { Author } from '@core/community/post'
 import type { Profile } from '@core/directory/profile'
-import { type UserBlock, getUserBlockPath } from '@core/directory/user-block'
+import { getUserBlockPath } from '@core/directory/user-block'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext } from '../platform/context'
 import { findRecords } from '../platform/documents'
 import type { Authorship, ListedPost } from './post-record'
 
@@ -32,22 +32,20 @@ export function isHandleBlocked(
  * anonymous author, so neither a response nor its latency can depend on that account's state.
  */
 export async function loadAttributions(
-	{ caller, firestore }: RequestContext,
+	{ caller, firestore }: ReadContext,
 	contents: Authorship[]
 ): Promise<AttributeContent> {
 	const namedContents = contents.filter(content => !content.isAnonymous)
 	const authorIds = [...new Set(namedContents.flatMap(content => content.authorId ?? []))]
-	const [profiles, blocks] = await Promise.all([
-		findRecords<Pick<Profile, 'id' | 'name' | 'photoPath'>>(
-			firestore,
-			authorIds.map(id => `profiles/${id}`),
-			['name', 'photoPath']
-		),
-		findRecords<UserBlock>(
-			firestore,
-			authorIds.map(id => getUserBlockPath(caller.id, id))
-		)
-	])
+	const profilePaths = authorIds.map(id => `profiles/${id}`)
+	const blockPaths = authorIds.map(id => getUserBlockPath(caller.id, id))
+	const records = await findRecords<Pick<Profile, 'id' | 'name' | 'photoPath'>>(
+		firestore,
+		[...profilePaths, ...blockPaths],
+		['name', 'photoPath']
+	)
+	const profiles = records.slice(0, profilePaths.length)
+	const blockedIds = records.slice(profilePaths.length).map(block => block?.id)
 
 	return ({ authorId, anonHandle }, thread) => {
 		const isOwn = authorId === caller.id
@@ -70,7 +68,7 @@ export async function loadAttributions(
 					}
 				: { kind: authorId === null ? 'deleted' : 'unavailable' },
 			isOwn,
-			isAuthorBlocked: blocks.some(block => block?.id === authorId)
+			isAuthorBlocked: blockedIds.some(id => id === authorId)
 		}
 	}
 }

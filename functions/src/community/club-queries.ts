@@ -3,7 +3,7 @@ import { type Cursor, type Page, type PageRequest, toPage } from '@core/api/page
 import type { Club, ClubMember } from '@core/community/club'
 import { LIMITS } from '@core/limits'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext } from '../platform/context'
 import { findRecord, findRecords, getRecord, readPage } from '../platform/documents'
 import {
 	type ClubMembership,
@@ -16,7 +16,7 @@ import {
 import { readSearchPage } from './text-search'
 
 export async function getClub(
-	context: RequestContext,
+	context: ReadContext,
 	{ clubId }: ApiInput<'getClub'>
 ): Promise<Club> {
 	const { caller, firestore } = context
@@ -28,7 +28,7 @@ export async function getClub(
 }
 
 export async function searchClubs(
-	context: RequestContext,
+	context: ReadContext,
 	{ phrase, cursor }: ApiInput<'searchClubs'>
 ): Promise<Page<Club>> {
 	const { caller, firestore } = context
@@ -56,7 +56,7 @@ export async function searchClubs(
 }
 
 export async function listMyClubs(
-	context: RequestContext,
+	context: ReadContext,
 	{ cursor, pageSize = LIMITS.pageSize }: { cursor: Cursor | null; pageSize?: number }
 ): Promise<Page<Club>> {
 	const { caller, firestore } = context
@@ -91,7 +91,7 @@ function toClubMember(profile: MemberProfile, { ownerId }: ClubRecord): ClubMemb
 
 /** Members come in the order of their random ids: neither the order nor the cursor dates a join. */
 export async function listClubMembers(
-	{ firestore }: RequestContext,
+	{ firestore }: ReadContext,
 	{ clubId, cursor }: ApiInput<'listClubMembers'>
 ): Promise<Page<ClubMember>> {
 	const reference = getClubReference(firestore, clubId)

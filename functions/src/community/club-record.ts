@@ -2,7 +2,7 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore'
 
 import type { Club } from '@core/community/club'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext } from '../platform/context'
 
 /** `clubs/{id}`. */
 export interface ClubRecord extends Omit<Club, 'isMember' | 'isOwner'> {
@@ -37,7 +37,7 @@ export function getMembershipPath(clubId: string, userId: string): string {
 	return `clubs/${clubId}/clubMembers/${userId}`
 }
 
-export function toClub({ caller }: RequestContext, club: ClubRecord, isMember: boolean): Club {
+export function toClub({ caller }: ReadContext, club: ClubRecord, isMember: boolean): Club {
 	const { id, name, description, topic, isStudentClub, memberCount } = club
 	const isOwner = club.ownerId === caller.id
 	return { id, name, description, topic, isStudentClub, memberCount, isMember, isOwner }

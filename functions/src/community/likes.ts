@@ -2,12 +2,12 @@ import { type DocumentReference, FieldValue } from 'firebase-admin/firestore'
 
 import type { ApiInput } from '@core/api/operations'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext, RequestContext } from '../platform/context'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import { getPostReference, getVisiblePost, syncHotScore } from './post-record'
 
 export function getLikeReference(
-	{ caller, firestore }: RequestContext,
+	{ caller, firestore }: ReadContext,
 	postId: string
 ): DocumentReference {
 	return getPostReference(firestore, postId).collection('likes').doc(caller.id)

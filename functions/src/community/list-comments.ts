@@ -2,7 +2,7 @@ import type { ApiInput } from '@core/api/operations'
 import type { Page } from '@core/api/page'
 import type { PostComment } from '@core/community/comment'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext } from '../platform/context'
 import { readPage } from '../platform/documents'
 import { type AttributeContent, loadAttributions } from './authors'
 import type { CommentRecord } from './comment-record'
@@ -24,7 +24,7 @@ export function toPostComment(
 }
 
 export async function listComments(
-	context: RequestContext,
+	context: ReadContext,
 	{ postId, cursor }: ApiInput<'listComments'>
 ): Promise<Page<PostComment>> {
 	const comments = getPostReference(context.firestore, postId).collection('comments')

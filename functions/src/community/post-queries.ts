@@ -4,7 +4,7 @@ import type { ApiInput } from '@core/api/operations'
 import type { Page } from '@core/api/page'
 import type { PostDetail, PostSummary } from '@core/community/post'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext } from '../platform/context'
 import { readPage } from '../platform/documents'
 import { findHandle } from './handles'
 import { getLikeReference } from './likes'
@@ -21,7 +21,7 @@ export function queryVisiblePosts(firestore: Firestore, boardId: string | null):
 }
 
 export async function listPosts(
-	context: RequestContext,
+	context: ReadContext,
 	{ boardId, sort, ...request }: ApiInput<'listPosts'> & { pageSize?: number }
 ): Promise<Page<PostSummary>> {
 	const page = await readPage<ListedPost>(
@@ -32,7 +32,7 @@ export async function listPosts(
 }
 
 export async function searchPosts(
-	context: RequestContext,
+	context: ReadContext,
 	{ boardId, phrase, cursor }: ApiInput<'searchPosts'>
 ): Promise<Page<PostSummary>> {
 	const page = await readSearchPage<ListedPost & { body: string }>(
@@ -43,7 +43,7 @@ export async function searchPosts(
 }
 
 export async function listMyPosts(
-	context: RequestContext,
+	context: ReadContext,
 	{ cursor }: ApiInput<'listMyPosts'>
 ): Promise<Page<PostSummary>> {
 	const page = await readPage<ListedPost>(
@@ -58,7 +58,7 @@ export async function listMyPosts(
 }
 
 export async function getPost(
-	context: RequestContext,
+	context: ReadContext,
 	{ postId }: ApiInput<'getPost'>
 ): Promise<PostDetail> {
 	const [post, like] = await Promise.all([

@@ -5,7 +5,7 @@ import { toRecord } from '@core/api/page'
 import { computeHotScore } from '@core/community/hot-score'
 import { normalizeLine, truncateText } from '@core/text/text'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext, RequestContext } from '../platform/context'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import { getSearchTerms } from './text-search'
 
@@ -132,7 +132,7 @@ export async function getVisiblePost(firestore: Firestore, postId: string): Prom
 
 /** Like `getVisiblePost`, but an author can also read their own hidden post. */
 export async function getReadablePost(
-	{ caller, firestore }: RequestContext,
+	{ caller, firestore }: ReadContext,
 	postId: string
 ): Promise<StoredPost> {
 	const post = await findPost(firestore, postId)

@@ -2,7 +2,7 @@ import type { Page } from '@core/api/page'
 import { getBoard } from '@core/community/board'
 import type { PostImage, PostSummary } from '@core/community/post'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext } from '../platform/context'
 import { findRecords } from '../platform/documents'
 import { type AttributeContent, loadAttributions } from './authors'
 import type { ClubRecord } from './club-record'
@@ -18,7 +18,7 @@ interface PostRelations {
 
 /** It reads nothing for posts of the anonymous board, and takes one round trip for any others. */
 export async function loadPostRelations(
-	context: RequestContext,
+	context: ReadContext,
 	posts: ListedPost[],
 	imagePaths: string[]
 ): Promise<PostRelations> {
@@ -64,7 +64,7 @@ export function toPostSummary(
 }
 
 export async function toSummaryPage(
-	context: RequestContext,
+	context: ReadContext,
 	{ items, nextCursor }: Page<ListedPost>
 ): Promise<Page<PostSummary>> {
 	const thumbnailPaths = items.flatMap(post => post.imagePaths.slice(0, 1))

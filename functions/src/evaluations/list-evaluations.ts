@@ -25,7 +25,11 @@ export function listEvaluations(
 
 /** Reads one row per year. `evaluationYears` would omit a year whose rows are all unpublished. */
 export async function listEvaluationYears({ firestore }: RequestContext): Promise<number[]> {
-	const newestRow = firestore.collection('hospitalEvaluations').orderBy('year', 'desc').limit(1)
+	const newestRow = firestore
+		.collection('hospitalEvaluations')
+		.orderBy('year', 'desc')
+		.select('year')
+		.limit(1)
 	const years: number[] = []
 	let [row] = await listRecords<HospitalEvaluation>(newestRow)
 	while (row) {

@@ -10,7 +10,7 @@ import {
 	toMessage
 } from '@core/messaging/message'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext } from '../platform/context'
 import { findRecord } from '../platform/documents'
 
 /** An outsider gets the same answer whether or not the conversation exists. */
@@ -36,7 +36,7 @@ export function assertConversationType(
 }
 
 export async function getCallerConversation(
-	{ caller, firestore }: RequestContext,
+	{ caller, firestore }: ReadContext,
 	conversationId: string,
 	transaction?: Transaction
 ): Promise<Conversation> {
@@ -50,7 +50,7 @@ export async function getCallerConversation(
 
 /** `message` is null when the row is absent or is a notice. */
 export async function findCallerMessage(
-	context: RequestContext,
+	context: ReadContext,
 	locator: MessageLocator,
 	transaction?: Transaction
 ): Promise<{ conversation: Conversation; message: EncryptedMessage | null }> {

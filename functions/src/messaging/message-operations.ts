@@ -2,8 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore'
 
 import { ApiError } from '@core/api/api-error'
 import type { ApiOutput } from '@core/api/operations'
-import { findPeerId } from '@core/messaging/conversation'
+import { type Conversation, findPeerId, getConversationPath } from '@core/messaging/conversation'
 import {
+	type Message,
 	type MessageLocator,
 	canDeleteForEveryone,
 	getMessagePath,
@@ -11,10 +12,10 @@ import {
 	isExpired
 } from '@core/messaging/message'
 
-import type { RequestContext } from '../platform/context'
+import type { ReadContext, RequestContext } from '../platform/context'
 import { findRecords } from '../platform/documents'
 import { retryOnConflict } from '../platform/retry-on-conflict'
-import { findCallerMessage, getCallerConversation } from './conversation-access'
+import { assertMembership, findCallerMessage } from './conversation-access'
 import { assertReachablePeer } from './reachable-members'
 import { removeMessages } from './remove-messages'
 
@@ -51,7 +52,7 @@ export async function deleteMessageForEveryone(
 }
 
 export async function getMessageImageUrl(
-	context: RequestContext,
+	context: ReadContext,
 	locator: MessageLocator
 ): Promise<ApiOutput<'getMessageImageUrl'>> {
 	const { message } = await findCallerMessage(context, locator)
@@ -62,18 +63,22 @@ export async function getMessageImageUrl(
 }
 
 export async function checkDelivery(
-	context: RequestContext,
+	context: ReadContext,
 	locator: MessageLocator
 ): Promise<ApiOutput<'checkDelivery'>> {
-	const paths = [getMessagePath(locator), getTombstonePath(locator)]
-	const [message, tombstone] = await findRecords<{ senderId?: string }>(context.firestore, paths)
+	const { caller, firestore } = context
+	const [message, tombstone, conversation] = (await findRecords(firestore, [
+		getMessagePath(locator),
+		getTombstonePath(locator),
+		getConversationPath(locator.conversationId)
+	])) as [Pick<Message, 'senderId'> | null, object | null, Conversation | null]
 	// A sender who has since been removed from the group still learns that the message arrived.
-	if (message?.senderId === context.caller.id) return { isStored: true }
+	if (message?.senderId === caller.id) return { isStored: true }
 
-	const conversation = await getCallerConversation(context, locator.conversationId)
+	assertMembership(conversation, caller.id)
 	if (tombstone) return { isStored: true }
 
-	const peerId = findPeerId(conversation, context.caller.id)
+	const peerId = findPeerId(conversation, caller.id)
 	if (peerId !== null) await assertReachablePeer(context, peerId)
 	return { isStored: false, conversation }
 }

@@ -4,7 +4,7 @@ import { ApiError } from '@core/api/api-error'
 import { toRecord } from '@core/api/page'
 import { getUserBlockPath } from '@core/directory/user-block'
 
-import type { RequestContext, ServerContext } from '../platform/context'
+import type { ReadContext, RequestContext, ServerContext } from '../platform/context'
 import { findRecords } from '../platform/documents'
 import type { JoiningMember } from './conversation-records'
 
@@ -54,7 +54,7 @@ export async function listReachableMembers(
 
 /** Applies the check that rules apply to the recipient of a one-to-one message. */
 export async function assertReachablePeer(
-	{ caller, firestore }: RequestContext,
+	{ caller, firestore }: ReadContext,
 	peerId: string
 ): Promise<void> {
 	const [profile, block] = await findRecords(firestore, [

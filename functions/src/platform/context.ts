@@ -60,8 +60,13 @@ export interface ServerContext {
 	getTime(): number
 }
 
+/** The context of an eager read, which starts before the caller's record is loaded. */
+export interface ReadContext extends ServerContext {
+	caller: Pick<User, 'id'>
+}
+
 /** The context of one authenticated and authorised operation. */
-export interface RequestContext extends ServerContext {
+export interface RequestContext extends ReadContext {
 	caller: User
 	sessionNumber: number
 }
