@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@core/time/durations'
+
 import { retryWithBackoff } from '../connection/retry-with-backoff'
 import type { Session } from '../session/session'
 
@@ -32,15 +34,16 @@ export function startWhisperCountdown(
 		const deviceTime = toDeviceTime(nextExpiryTime)
 		if (deviceTime === null || nextExpiryTime === Infinity || session.signal.aborted) return
 
+		// Android's timers stop while the phone sleeps, so the clock is read every second.
+		const delayMs = Math.min(deviceTime - Date.now(), SECOND_MS)
 		timer = setTimeout(() => {
-			// A timer can fire a millisecond early.
 			if (Date.now() >= deviceTime) {
 				lastPurgedTime = nextExpiryTime
 				onTick()
 				requestPurge()
 			}
 			scheduleNextExpiry()
-		}, deviceTime - Date.now())
+		}, delayMs)
 	}
 
 	/** The response is already a little old, so a purge never reaches the server before its expiry. */
