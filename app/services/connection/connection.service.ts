@@ -5,7 +5,7 @@ import { ApiError } from '@core/api/api-error'
 
 import type { NetworkMonitor } from '@/libs/device/network-monitor'
 
-import { STREAM_RESTART_INTERVAL_MS, registerStreamRestarter } from './firestore-streams'
+import { registerStreamRestarter } from './firestore-streams'
 
 export interface ConnectionState {
 	/** What the operating system reports. */
@@ -50,19 +50,10 @@ export function monitorConnection(
 		void (isNetworkConnected ? enableNetwork(firestore) : disableNetwork(firestore))
 		connection.setState({ isNetworkConnected })
 	})
-	const restartStreams = registerStreamRestarter(
+	registerStreamRestarter(
 		firestore,
 		() => !signal.aborted && connection.getState().isNetworkConnected
 	)
-	let restartTimer: ReturnType<typeof setInterval> | undefined
-	connection.subscribe(({ isServerReachable }) => {
-		clearInterval(restartTimer)
-		if (isServerReachable || signal.aborted) return
-		restartTimer = setInterval(restartStreams, STREAM_RESTART_INTERVAL_MS)
-	})
-	signal.addEventListener('abort', () => {
-		unsubscribe()
-		clearInterval(restartTimer)
-	})
+	signal.addEventListener('abort', unsubscribe)
 	return connection
 }

@@ -1,7 +1,11 @@
 import {
+	type DocumentReference,
+	type DocumentSnapshot,
 	type Firestore,
 	type Query,
 	type QuerySnapshot,
+	type SnapshotMetadata,
+	type Unsubscribe,
 	disableNetwork,
 	enableNetwork,
 	onSnapshot
@@ -10,21 +14,18 @@ import {
 import { ApiError, toApiError } from '@core/api/api-error'
 import { REQUEST_TIMEOUT_MS, applyTimeout } from '@core/async/timers'
 
-export const STREAM_RESTART_INTERVAL_MS = 1.5 * REQUEST_TIMEOUT_MS
+const STREAM_RESTART_INTERVAL_MS = 1.5 * REQUEST_TIMEOUT_MS
 
 // Without metadata changes, a server snapshot equal to the cached one would not be reported.
-export const LISTEN_OPTIONS = { includeMetadataChanges: true }
+const LISTEN_OPTIONS = { includeMetadataChanges: true }
 
 const streamRestarters = new WeakMap<Firestore, () => void>()
 
 /**
  * The SDK can wait for minutes on a stream that died silently, and queues every retry behind it.
- * The returned function restarts the streams. Requests that time out together cause one restart.
+ * The functions below then restart the streams. Requests that time out together cause one restart.
  */
-export function registerStreamRestarter(
-	firestore: Firestore,
-	canRestart: () => boolean
-): () => void {
+export function registerStreamRestarter(firestore: Firestore, canRestart: () => boolean): void {
 	let lastRestartTime = -Infinity
 
 	function restartStreams(): void {
@@ -35,7 +36,6 @@ export function registerStreamRestarter(
 	}
 
 	streamRestarters.set(firestore, restartStreams)
-	return restartStreams
 }
 
 /** Rejects with an `ApiError`. A timeout also restarts the streams, so that a retry can succeed. */
@@ -52,17 +52,22 @@ export async function awaitResponse<Result>(
 	}
 }
 
-/** Like `onSnapshot`, but restarts the streams for as long as the server does not confirm the result. */
-export function observeQuery(
-	observedQuery: Query,
-	onNext: (snapshot: QuerySnapshot) => void,
-	onError: (error: unknown) => void
-): () => void {
+interface SnapshotObserver<Snapshot> {
+	next(snapshot: Snapshot): void
+	error(error: unknown): void
+}
+
+/** Restarts the streams for as long as the server does not confirm the listener's result. */
+function superviseListener<Snapshot extends { metadata: SnapshotMetadata }>(
+	firestore: Firestore,
+	startListener: (observer: SnapshotObserver<Snapshot>) => Unsubscribe,
+	observer: SnapshotObserver<Snapshot>
+): Unsubscribe {
 	let restartTimer: ReturnType<typeof setInterval> | undefined
 
 	function startTimer(): void {
 		restartTimer ??= setInterval(
-			() => streamRestarters.get(observedQuery.firestore)?.(),
+			() => streamRestarters.get(firestore)?.(),
 			STREAM_RESTART_INTERVAL_MS
 		)
 	}
@@ -72,15 +77,15 @@ export function observeQuery(
 		restartTimer = undefined
 	}
 
-	const unsubscribe = onSnapshot(observedQuery, LISTEN_OPTIONS, {
+	const unsubscribe = startListener({
 		next(snapshot) {
 			if (snapshot.metadata.fromCache) startTimer()
 			else stopTimer()
-			onNext(snapshot)
+			observer.next(snapshot)
 		},
 		error(error) {
 			stopTimer()
-			onError(error)
+			observer.error(error)
 		}
 	})
 	startTimer()
@@ -89,4 +94,26 @@ export function observeQuery(
 		stopTimer()
 		unsubscribe()
 	}
+}
+
+export function observeQuery(
+	observedQuery: Query,
+	observer: SnapshotObserver<QuerySnapshot>
+): Unsubscribe {
+	return superviseListener(
+		observedQuery.firestore,
+		supervisor => onSnapshot(observedQuery, LISTEN_OPTIONS, supervisor),
+		observer
+	)
+}
+
+export function observeDocument(
+	reference: DocumentReference,
+	observer: SnapshotObserver<DocumentSnapshot>
+): Unsubscribe {
+	return superviseListener(
+		reference.firestore,
+		supervisor => onSnapshot(reference, LISTEN_OPTIONS, supervisor),
+		observer
+	)
 }

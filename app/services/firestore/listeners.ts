@@ -1,13 +1,8 @@
-import {
-	type DocumentReference,
-	type Query,
-	type Unsubscribe,
-	onSnapshot
-} from 'firebase/firestore'
+import type { DocumentReference, Query, Unsubscribe } from 'firebase/firestore'
 
 import { toRecord } from '@core/api/page'
 
-import { LISTEN_OPTIONS, observeQuery } from '../connection/firestore-streams'
+import { observeDocument, observeQuery } from '../connection/firestore-streams'
 
 export interface ValueObserver<Value> {
 	onValue(value: Value): void
@@ -20,7 +15,7 @@ export function observeRecord<Item>(
 	reference: DocumentReference,
 	observer: ValueObserver<Item | null>
 ): Unsubscribe {
-	return onSnapshot(reference, LISTEN_OPTIONS, {
+	return observeDocument(reference, {
 		next(snapshot) {
 			if (snapshot.metadata.fromCache) observer.onCachedSnapshot?.()
 			else observer.onValue(snapshot.exists() ? toRecord<Item>(snapshot) : null)
@@ -33,12 +28,11 @@ export function observeRecords<Item>(
 	observedQuery: Query,
 	observer: ValueObserver<Item[]>
 ): Unsubscribe {
-	return observeQuery(
-		observedQuery,
-		snapshot => {
+	return observeQuery(observedQuery, {
+		next(snapshot) {
 			if (snapshot.metadata.fromCache) observer.onCachedSnapshot?.()
 			else observer.onValue(snapshot.docs.map(toRecord<Item>))
 		},
-		observer.onError
-	)
+		error: observer.onError
+	})
 }

@@ -89,7 +89,7 @@ export function watchLivePages<Item extends { id: string }>(
 			const items = snapshot.docs.flatMap(({ id }) => itemsById.get(id) ?? [])
 			observer.onValue({ items, isFull: items.length === pageSize })
 		}
-		return observeQuery(pageQuery, handleSnapshot, observer.onError)
+		return observeQuery(pageQuery, { next: handleSnapshot, error: observer.onError })
 	}
 
 	async function loadMore(): Promise<void> {
@@ -122,7 +122,6 @@ export function watchLivePages<Item extends { id: string }>(
 			onValue: page =>
 				store.setState(range => ({
 					...mergeNewestPage(range, page, getPosition),
-
 					isSynced: true,
 					error: null
 				})),
