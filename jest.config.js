@@ -15,7 +15,6 @@ const TRANSFORMED_PACKAGES = [
 	'@react-navigation',
 	'@shopify/flash-list',
 	'encoding-sniffer',
-	'lucide-react-native',
 	'request-filtering-agent',
 	'standard-navigation'
 ]
@@ -28,6 +27,7 @@ function defineNodeProject(displayName, roots) {
 		resolver: `${SETUP_DIRECTORY}/resolver.js`,
 		moduleNameMapper: {
 			'\\.(css|otf|png)$': `${SETUP_DIRECTORY}/asset-stub.js`,
+			'^lucide-react-native/icons/': `${SETUP_DIRECTORY}/icon-stub.js`,
 			'^@/(.*)$': '<rootDir>/app/$1',
 			'^@(admin|functions)/(.*)$': '<rootDir>/$1/src/$2',
 			'^@(core|dev|tests)/(.*)$': '<rootDir>/$1/$2'
@@ -41,8 +41,8 @@ function defineNodeProject(displayName, roots) {
 			`${SETUP_DIRECTORY}/setup.ts`,
 			`${SETUP_DIRECTORY}/setup-firestore-transport.ts`
 		],
-		// A global lookup is slow in Jest's sandbox, and tweetnacl makes these in its inner loops.
-		sandboxInjectedGlobals: ['Math', 'Float64Array']
+		// A global lookup is slow in Jest's sandbox, and React and tweetnacl make these in inner loops.
+		sandboxInjectedGlobals: ['Array', 'Error', 'Float64Array', 'JSON', 'Math', 'Object']
 	}
 }
 
@@ -51,7 +51,6 @@ function definePhoneProject(displayName, roots, preset) {
 	return {
 		...project,
 		testMatch: ['**/*.spec.tsx'],
-		globalSetup: `${SETUP_DIRECTORY}/fill-transform-cache.js`,
 		testEnvironment: preset.testEnvironment,
 		haste: preset.haste,
 		moduleFileExtensions: preset.moduleFileExtensions,
@@ -62,7 +61,8 @@ function definePhoneProject(displayName, roots, preset) {
 
 module.exports = {
 	testTimeout: 180_000,
-	// Tests against the emulators mostly wait, so no core is reserved for the parent process.
+	testSequencer: `${SETUP_DIRECTORY}/sequencer.js`,
+	// The parent process mostly waits, so no core is reserved for it.
 	maxWorkers: '100%',
 	workerIdleMemoryLimit: '1GB',
 	projects: [

@@ -6,6 +6,9 @@ import { countCleanups, runCleanups } from '../cleanup'
 // Node warns at 11 listeners, and each service of a session listens to its AbortSignal.
 setMaxListeners(100)
 
+// Jest sets 100. React captures a stack for each element, and Firestore for each request.
+Error.stackTraceLimit = 10
+
 const unexpectedLogs: string[] = []
 let suiteCleanupCount = 0
 
