@@ -22,11 +22,18 @@ const CLI_ENVIRONMENT = {
 	FUNCTIONS_DISCOVERY_TIMEOUT: '60',
 	// Discovery otherwise listens on a random port from 8000 to 9000, which includes ours.
 	FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
-	JAVA_TOOL_OPTIONS: '-Xmx2g',
 	NO_UPDATE_NOTIFIER: '1',
 	// The CLI blocks on `npm show firebase-functions` at each reload, for 10 s without a network.
 	npm_config_offline: 'true'
 }
+
+const JAVA_OPTIONS = {
+	// In a run of minutes, the optimizing compiler takes half of the JVM's CPU time.
+	startup: '-Xmx2g -Xmn256m -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+	throughput: '-Xmx2g'
+}
+
+export type JvmProfile = keyof typeof JAVA_OPTIONS
 
 export function getEmulatorLogPath(): string {
 	return path.join(getRuntimeDirectory(), 'emulators.log')
@@ -44,7 +51,11 @@ function waitUntilReady(cli: ChildProcess, lines: Interface): Promise<void> {
 }
 
 /** Resolves once Auth, Firestore and Functions accept requests on `host`. */
-export async function startEmulators(services: ServiceGroup, host: string): Promise<void> {
+export async function startEmulators(
+	services: ServiceGroup,
+	host: string,
+	jvmProfile: JvmProfile
+): Promise<void> {
 	await writeEmulatorConfig(getRuntimeDirectory(), host)
 	const cli = startProcess(
 		services,
@@ -56,7 +67,11 @@ export async function startEmulators(services: ServiceGroup, host: string): Prom
 		],
 		{
 			cwd: getRuntimeDirectory(),
-			environment: { ...CLI_ENVIRONMENT, ...getMetadataEnvironment() },
+			environment: {
+				...CLI_ENVIRONMENT,
+				...getMetadataEnvironment(),
+				JAVA_TOOL_OPTIONS: JAVA_OPTIONS[jvmProfile]
+			},
 			stdio: ['ignore', 'pipe', 'pipe'],
 			// A second SIGINT, from the terminal, would make the CLI exit with Java still running.
 			detached: true

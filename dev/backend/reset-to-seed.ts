@@ -3,16 +3,20 @@ import { DEV_PROJECT_ID } from '../project-id'
 import { seedDatabase } from '../seed/seed-database'
 import { createDevServerContext } from '../server-context'
 
-async function deleteEmulatorData(emulator: 'auth' | 'firestore', resource: string): Promise<void> {
-	const url = `${getLoopbackUrl(emulator)}/emulator/v1/projects/${DEV_PROJECT_ID}/${resource}`
+async function deleteEmulatorData(
+	emulator: 'auth' | 'firestore',
+	projectId: string,
+	resource: string
+): Promise<void> {
+	const url = `${getLoopbackUrl(emulator)}/emulator/v1/projects/${projectId}/${resource}`
 	const response = await fetch(url, { method: 'DELETE' })
 	if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}`)
 }
 
-export async function clearEmulators(): Promise<void> {
+export async function clearEmulators(projectId = DEV_PROJECT_ID): Promise<void> {
 	await Promise.all([
-		deleteEmulatorData('auth', 'accounts'),
-		deleteEmulatorData('firestore', 'databases/(default)/documents')
+		deleteEmulatorData('auth', projectId, 'accounts'),
+		deleteEmulatorData('firestore', projectId, 'databases/(default)/documents')
 	])
 }
 

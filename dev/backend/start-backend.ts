@@ -9,7 +9,7 @@ import { type PortName, getPorts } from '../ports'
 import { requireEmulatorTools, requireFreePorts } from '../runner/prerequisites'
 import type { ServiceGroup } from '../runner/service-group'
 import { getMediaDirectory, getRuntimeDirectory } from '../runtime-directory'
-import { startEmulators } from './emulators'
+import { type JvmProfile, startEmulators } from './emulators'
 import { buildDevFunctions } from './functions-bundle'
 
 const BACKEND_PORT_NAMES: PortName[] = [
@@ -27,10 +27,15 @@ const BACKEND_PORT_NAMES: PortName[] = [
 	'tasks'
 ]
 
+interface BackendOptions {
+	jvmProfile?: JvmProfile
+	onMessage?: (message: InboxMessage) => void
+}
+
 /** Starts empty emulators and the mail, media and feed fakes. They run until `services` stops. */
 export async function startBackend(
 	services: ServiceGroup,
-	{ onMessage }: { onMessage?: (message: InboxMessage) => void } = {}
+	{ jvmProfile = 'startup', onMessage }: BackendOptions = {}
 ): Promise<void> {
 	await requireFreePorts(BACKEND_PORT_NAMES)
 	await requireEmulatorTools()
@@ -49,5 +54,5 @@ export async function startBackend(
 		await startMediaServer({ host, port: ports.media, directory: getMediaDirectory() })
 	)
 	services.add(await startFeedServer({ host, port: ports.feeds }))
-	await startEmulators(services, host)
+	await startEmulators(services, host, jvmProfile)
 }

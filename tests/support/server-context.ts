@@ -4,6 +4,7 @@ import type { PushPayload } from '@core/notifications/notification'
 
 import type { Mail, ServerContext } from '@functions/platform/context'
 
+import { clearEmulators } from '@dev/backend/reset-to-seed'
 import { createTestProjectId } from '@dev/indexes/test-projects'
 import { DEV_PROJECT_ID } from '@dev/project-id'
 import { createDevServerContext } from '@dev/server-context'
@@ -22,6 +23,18 @@ export interface TestServerContext extends ServerContext {
 }
 
 const openProjectIds = new Set<string>()
+const clearedProjectIds: string[] = []
+
+/** The emulator takes about 100 ms to create a project and 5 ms to clear one, so a file reuses them. */
+function acquireProjectId() {
+	const projectId = clearedProjectIds.pop() ?? createTestProjectId()
+	// Cleanups run newest first, so the project's clients have closed by then.
+	registerCleanup(async () => {
+		await clearEmulators(projectId)
+		clearedProjectIds.push(projectId)
+	})
+	return projectId
+}
 
 function openProject(projectId: string) {
 	const context = createDevServerContext({ projectId })
@@ -74,7 +87,7 @@ function createContext(projectId: string): TestServerContext {
 
 /** An empty project of the test's own. No trigger fires in it, and no device can reach it. */
 export function createServerContext() {
-	return createContext(createTestProjectId())
+	return createContext(acquireProjectId())
 }
 
 /** The project that devices, callables and triggers use. It holds other tests' data too. */
