@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { resetToSeed } from '../backend/reset-to-seed'
 import { startBackend } from '../backend/start-backend'
 import { serveFrontends } from '../frontends/serve-frontends'
@@ -6,35 +8,44 @@ import { runProcess } from '../runner/child-process'
 import { runWithServices } from '../runner/run-with-services'
 import type { ServiceGroup } from '../runner/service-group'
 
-const UNIT_PROJECTS = ['unit', 'components', 'components-android']
-const EMULATOR_PROJECTS = ['server', 'acceptance']
+const UNIT_FLAGS = ['--selectProjects', 'unit', 'components', 'components-android']
+const EMULATOR_FLAGS = [
+	// These tests often wait for the emulators, so one worker for each core leaves the cores idle.
+	`--maxWorkers=${availableParallelism() + 2}`,
+	'--selectProjects',
+	'server',
+	'acceptance'
+]
 
 // Usage: test.ts [part [arguments for Jest or Playwright]]
 const PARTS = ['unit', 'emulator', 'e2e']
 const [requestedPart, ...runnerArguments] = process.argv.slice(2)
-const selectedParts = requestedPart === undefined ? PARTS : [requestedPart]
 
-function runJest(services: ServiceGroup, projects: string[]): Promise<void> {
-	return runProcess(services, [
-		'jest',
-		...runnerArguments,
-		'--verbose',
-		'--selectProjects',
-		...projects
-	])
+// Rendering and bundling allocate many short-lived objects, and the default space holds 16 MB.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`
+
+function isSelected(part: string): boolean {
+	return requestedPart === undefined || requestedPart === part
+}
+
+function runJest(services: ServiceGroup, flags: string[]): Promise<void> {
+	return runProcess(services, ['jest', ...runnerArguments, '--verbose', ...flags])
 }
 
 runWithServices(async services => {
-	if (requestedPart !== undefined && !PARTS.includes(requestedPart)) {
+	if (!PARTS.some(isSelected)) {
 		throw new Error(`The test part is "${requestedPart}"; expected one of ${PARTS.join(', ')}`)
 	}
-	if (selectedParts.includes('unit')) await runJest(services, UNIT_PROJECTS)
-	if (requestedPart === 'unit') return
+	if (requestedPart === 'unit') return runJest(services, UNIT_FLAGS)
 
-	await startBackend(services)
-	if (selectedParts.includes('emulator')) await runJest(services, EMULATOR_PROJECTS)
-	if (selectedParts.includes('e2e')) {
-		await Promise.all([resetToSeed(), serveFrontends(services)])
+	await Promise.all([
+		startBackend(services),
+		isSelected('unit') && runJest(services, UNIT_FLAGS),
+		isSelected('e2e') && serveFrontends(services)
+	])
+	if (isSelected('emulator')) await runJest(services, EMULATOR_FLAGS)
+	if (isSelected('e2e')) {
+		await resetToSeed()
 		await runProcess(services, ['playwright', 'test', ...runnerArguments])
 	}
 	await checkIndexCoverage()

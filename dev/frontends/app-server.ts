@@ -1,3 +1,4 @@
+import { build } from 'esbuild'
 import type { ChildProcess } from 'node:child_process'
 import path from 'node:path'
 
@@ -39,11 +40,28 @@ export function startMetro(services: ServiceGroup): ChildProcess {
 	)
 }
 
+/** Halves the code that each page parses, in a second. Metro's minifier is far slower. */
+async function removeWhitespace(): Promise<void> {
+	const scriptDirectory = path.join(PROJECT_DIRECTORY, 'dist/_expo/static/js/web')
+	await build({
+		absWorkingDir: scriptDirectory,
+		entryPoints: ['*.js'],
+		outdir: '.',
+		allowOverwrite: true,
+		minifyWhitespace: true,
+		legalComments: 'none',
+		// The repository's tsconfig.json would put every module in strict mode.
+		tsconfigRaw: {},
+		logLevel: 'error'
+	})
+}
+
 /** Exports the browser preview and serves it on Metro's port, from which it derives the others. */
 export async function serveAppExport(services: ServiceGroup): Promise<void> {
 	await runProcess(services, ['expo', 'export', '--platform', 'web', '--no-minify'], {
 		cwd: PROJECT_DIRECTORY,
 		environment: EXPO_ENVIRONMENT
 	})
+	await removeWhitespace()
 	await serveProjectBuild(services, PROJECT_DIRECTORY, 'metro')
 }
