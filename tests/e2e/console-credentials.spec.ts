@@ -1,13 +1,11 @@
 import { DAY_MS } from '@core/time/durations'
 
-import { registerCleanup, runCleanups } from '@tests/support/cleanup'
+import { registerCleanup } from '@tests/support/cleanup'
 
 import { openApp } from './support/app'
 import { clickButton, openConsole } from './support/console'
 import { createApplicant, createDoctor } from './support/console-records'
 import { expect, test } from './support/test'
-
-test.afterEach(() => runCleanups())
 
 /** Opens the first of two adjacent credentials at the head of the queue. */
 async function openAdjacentCredentials(browser) {

@@ -14,7 +14,7 @@ async function openReportedPost(browser) {
 		createDoctor()
 	])
 	await reportPost(reporter, postId)
-	const page = await openConsole(browser, { path: await getCasePath(author, postId) })
+	const page = await openConsole(browser, { path: await getCasePath(postId) })
 	return { page, author, reporter, postId }
 }
 
@@ -23,7 +23,7 @@ test('console: dismissing the reports returns a hidden post to its board', async
 	const { author, postId } = await createAnonymousPost({ title })
 	await hidePost(author.context, postId)
 	expect(await listPostIds(await createDoctor())).not.toContain(postId)
-	const page = await openConsole(browser, { path: await getCasePath(author, postId) })
+	const page = await openConsole(browser, { path: await getCasePath(postId) })
 
 	await clickButton(page, 'Dismiss')
 	await clickButton(page.getByRole('alertdialog'), 'Dismiss')

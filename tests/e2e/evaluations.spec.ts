@@ -1,4 +1,5 @@
 import type { Browser } from '@playwright/test'
+import { readFile } from 'node:fs/promises'
 import writeWorkbook from 'write-excel-file/node'
 
 import { createId } from '@core/id'
@@ -9,15 +10,20 @@ import { createModerator } from '@tests/support/accounts'
 import { importRows } from '@tests/support/evaluations'
 
 import { openApp } from './support/app'
-import { findSeriousViolations, openConsole } from './support/console'
+import { clickButton, findSeriousViolations, openConsole } from './support/console'
 import { expect, test } from './support/test'
 
 const LATEST_SEEDED_YEAR = new Date().getUTCFullYear() - 1
 const HEADER = 'year,hospital,specialty,hours,education,welfare,safety,respondents,summary'
 
-async function chooseFile(browser: Browser, name: string, buffer: Buffer) {
+async function openImportDialog(browser: Browser) {
 	const page = await openConsole(browser, { path: '/evaluations' })
-	await page.getByRole('button', { name: 'Import file' }).click()
+	await clickButton(page, 'Import file')
+	return page
+}
+
+async function chooseFile(browser: Browser, name: string, buffer: Buffer) {
+	const page = await openImportDialog(browser)
 	await page.getByLabel('Choose a file').setInputFiles({ name, buffer, mimeType: '' })
 	return page
 }
@@ -52,12 +58,12 @@ test('console: an imported evaluation file appears in the app', async ({ browser
 	const page = await chooseFile(browser, 'evaluations.xlsx', workbook)
 	await expect(page.getByText('1 row is ready to import.')).toBeVisible()
 	expect(await findSeriousViolations(page)).toEqual([])
-	await page.getByRole('button', { name: 'Import', exact: true }).click()
+	await clickButton(page, 'Import')
 	await expect(page.getByText('Import finished: 1 added, 0 updated')).toBeVisible()
 
 	const app = await openApp(browser, { account: SEED_ACCOUNTS.student })
 	await app.getByRole('tab', { name: 'More' }).click()
-	await app.getByRole('button', { name: 'Evaluations' }).click()
+	await clickButton(app, 'Evaluations')
 	await app.getByPlaceholder('Search hospitals').fill(hospitalName)
 	await app.getByRole('button', { name: hospitalName }).click()
 
@@ -92,10 +98,10 @@ test('console: an interrupted import continues from the first unsaved row', asyn
 			? route.fulfill({ json: { error: { status: 'UNAVAILABLE' } } })
 			: route.fallback()
 	})
-	await page.getByRole('button', { name: 'Import', exact: true }).click()
+	await clickButton(page, 'Import')
 	await expect(page.getByText('100 of 101 rows saved')).toBeVisible()
 
-	await page.getByRole('button', { name: 'Continue' }).click()
+	await clickButton(page, 'Continue')
 
 	await expect(page.getByText('Import finished: 101 added, 0 updated')).toBeVisible()
 })
@@ -111,9 +117,46 @@ test('console: an evaluation edited to five respondents is published', async ({ 
 	await page.getByRole('spinbutton', { name: 'Respondents' }).fill('5')
 	expect(await findSeriousViolations(page)).toEqual([])
 
-	await page.getByRole('button', { name: 'Save' }).click()
+	await clickButton(page, 'Save')
 
 	await expect(
 		page.getByRole('row', { name: hospitalName }).getByText('Published', { exact: true })
 	).toBeVisible()
+})
+
+test('console: the downloaded template is accepted once it has a row', async ({ browser }) => {
+	const page = await openImportDialog(browser)
+	const downloadEvent = page.waitForEvent('download')
+	await clickButton(page, 'Download template')
+	const template = await readFile(await (await downloadEvent).path(), 'utf8')
+
+	await page.getByLabel('Choose a file').setInputFiles({
+		name: 'evaluations.csv',
+		mimeType: 'text/csv',
+		buffer: Buffer.from(`${template}\r\n2005,Gaon Hospital,Pathology,3,3,3,3,9,`)
+	})
+
+	await expect(page.getByText('1 row is ready to import.')).toBeVisible()
+})
+
+test('console: an added evaluation is listed until it is deleted', async ({ browser }) => {
+	const hospitalName = `Maru ${createId().slice(0, 8)} Hospital`
+	const page = await openConsole(browser, { path: '/evaluations' })
+	await page.getByRole('searchbox').fill(hospitalName)
+	await clickButton(page, 'Add evaluation')
+	const dialog = page.getByRole('dialog')
+	await dialog.getByLabel('Hospital').fill(hospitalName)
+	await dialog.getByLabel('Specialty').selectOption('Pathology')
+	await dialog.getByLabel('Year').fill(String(LATEST_SEEDED_YEAR))
+	for (const label of ['Respondents', 'Working hours', 'Education', 'Welfare', 'Safety']) {
+		await dialog.getByLabel(label).fill('5')
+	}
+	await clickButton(dialog, 'Save')
+
+	await page.getByRole('button', { name: `Edit ${hospitalName}` }).click()
+	await clickButton(dialog, 'Delete')
+	await clickButton(page.getByRole('alertdialog'), 'Delete')
+
+	await expect(page.getByText('Evaluation deleted')).toBeVisible()
+	await expect(page.locator('tr', { hasText: hospitalName })).toHaveCount(0)
 })

@@ -8,6 +8,8 @@ import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { createDevServerContext } from '@dev/server-context'
 
 import { openApp } from './support/app'
+import { clickButton, openConsole } from './support/console'
+import { getCasePath } from './support/console-records'
 import { pickImage } from './support/image-picker'
 import { disconnectNetwork } from './support/network-states'
 import { expect, test } from './support/test'
@@ -18,17 +20,31 @@ function findText(page, text) {
 	return page.getByText(text, { exact: true }).filter({ visible: true })
 }
 
-function pressButton(page, name) {
-	return page.getByRole('button', { name, exact: true }).click()
-}
-
 async function sendText(page, text) {
 	await page.getByRole('textbox', { name: 'Message' }).fill(text)
-	await pressButton(page, 'Send')
+	await clickButton(page, 'Send')
 }
 
 function openBothApps(browser) {
 	return Promise.all([pediatrician, radiologist].map(account => openApp(browser, { account })))
+}
+
+/** Stores a new group in which the pediatrician has sent `texts` to the radiologist. */
+async function storeGroupMessages(texts) {
+	const context = createDevServerContext()
+	const title = `Ward round ${Date.now()}`
+	const startTime = Date.now() - 1000
+	const creator = { id: pediatrician.id, secretKey: toByteArray(pediatrician.deviceSecretKey) }
+	const group = await storeGroup({ ...context, getTime: () => startTime }, creator, {
+		title,
+		userIds: [radiologist.id]
+	})
+	const messages = await storeMessages(
+		context,
+		group,
+		texts.map((text, index) => ({ senderId: creator.id, text, sentAt: startTime + index + 1 }))
+	)
+	return { context, title, group, messages }
 }
 
 test('two members chat, and a message written offline arrives once', async ({ browser }) => {
@@ -37,13 +53,13 @@ test('two members chat, and a message written offline arrives once', async ({ br
 	)
 	const [askerPage, readerPage] = await openBothApps(browser)
 
-	await pressButton(askerPage, 'New chat')
+	await clickButton(askerPage, 'New chat')
 	await askerPage.getByRole('searchbox').fill(radiologist.name)
 	await askerPage.getByRole('button', { name: radiologist.name }).click()
 	await sendText(askerPage, question)
 	await readerPage.getByRole('button', { name: question }).click()
 	await findText(readerPage, question).click({ delay: 800 })
-	await pressButton(readerPage, 'Reply')
+	await clickButton(readerPage, 'Reply')
 	await expect(readerPage.getByRole('button', { name: 'Cancel reply' })).toBeVisible()
 	const reconnectNetwork = await disconnectNetwork(readerPage)
 	await sendText(readerPage, answer)
@@ -58,15 +74,15 @@ test('a photo with GPS tags reaches a new group without EXIF data', async ({ bro
 	const title = `Case review ${Date.now()}`
 	const [senderPage, recipientPage] = await openBothApps(browser)
 
-	await pressButton(senderPage, 'New chat')
+	await clickButton(senderPage, 'New chat')
 	await senderPage.getByRole('button', { name: 'New group' }).click()
 	await senderPage.getByRole('textbox', { name: 'Group name' }).fill(title)
 	await senderPage.getByRole('searchbox').fill(radiologist.name)
 	await senderPage.getByRole('checkbox', { name: radiologist.name }).click()
-	await pressButton(senderPage, 'Create group')
-	await pressButton(senderPage, 'Add a photo')
+	await clickButton(senderPage, 'Create group')
+	await clickButton(senderPage, 'Add a photo')
 	await pickImage(senderPage)
-	await pressButton(senderPage, 'Send')
+	await clickButton(senderPage, 'Send')
 	await recipientPage.getByRole('button', { name: title }).click()
 
 	const dataUri = await recipientPage
@@ -80,23 +96,8 @@ test('a photo with GPS tags reaches a new group without EXIF data', async ({ bro
 test('a long conversation opens at its unread marker and pages back to its start', async ({
 	browser
 }) => {
-	const context = createDevServerContext()
-	const title = `Ward round ${Date.now()}`
-	const startTime = Date.now() - 1000
-	const creator = { id: pediatrician.id, secretKey: toByteArray(pediatrician.deviceSecretKey) }
-	const group = await storeGroup({ ...context, getTime: () => startTime }, creator, {
-		title,
-		userIds: [radiologist.id]
-	})
-	const messages = await storeMessages(
-		context,
-		group,
-		Array.from({ length: 60 }, (_, index) => ({
-			senderId: creator.id,
-			text: `Bed ${index + 1}`,
-			sentAt: startTime + index + 1
-		}))
-	)
+	const texts = Array.from({ length: 60 }, (_, index) => `Bed ${index + 1}`)
+	const { context, title, group, messages } = await storeGroupMessages(texts)
 	await context.firestore
 		.doc(getMemberPath(group.conversation.id, radiologist.id))
 		.update({ lastReadAt: messages[29].sentAt, lastReadMessageId: messages[29].id })
@@ -107,6 +108,22 @@ test('a long conversation opens at its unread marker and pages back to its start
 	await expect(findText(page, '30 unread')).toBeInViewport()
 	await findText(page, 'Bed 11').scrollIntoViewIfNeeded()
 	await expect(findText(page, 'Bed 1')).toBeVisible()
-	await pressButton(page, 'Jump to the latest message')
+	await clickButton(page, 'Jump to the latest message')
 	await expect(findText(page, 'Bed 60')).toBeInViewport()
+})
+
+test('console: a message reported in the app is shown as verified', async ({ browser }) => {
+	const text = `Cheap loans ${Date.now()}`
+	const { title, messages } = await storeGroupMessages([text])
+	const app = await openApp(browser, { account: radiologist })
+	await app.getByRole('button', { name: title }).click()
+	await findText(app, text).click({ delay: 800 })
+	await clickButton(app, 'Report')
+	await app.getByRole('radio', { name: 'Spam' }).click()
+	await clickButton(app, 'Send report')
+	await expect(app.getByText('A moderator will review it')).toBeVisible()
+
+	const page = await openConsole(browser, { path: await getCasePath(messages[0].id) })
+
+	await expect(page.getByText('Verified: this is the message that was sent.')).toBeVisible()
 })

@@ -1,15 +1,12 @@
 import { createId } from '@core/id'
 
 import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
-import { runCleanups } from '@tests/support/cleanup'
 import { buildRss, startPublisher } from '@tests/support/news'
 
 import { openApp } from './support/app'
 import { clickButton, findSeriousViolations, openConsole } from './support/console'
 import { openNews } from './support/news'
 import { expect, test } from './support/test'
-
-test.afterEach(() => runCleanups())
 
 test('console: a channel shows its failure, and Import now brings its articles to the app', async ({
 	browser

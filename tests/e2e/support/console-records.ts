@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto'
 
 import { createDevServerContext } from '@dev/server-context'
-import { type TestAccount, createAccount, createVerifiedDoctor } from '@tests/support/accounts'
+import { createAccount, createVerifiedDoctor } from '@tests/support/accounts'
 import { createPost } from '@tests/support/community'
 import { submitCredential } from '@tests/support/credentials'
 
@@ -27,11 +27,11 @@ export async function createAnonymousPost(overrides = {}) {
 	return { author, postId: await createPost(author, { isAnonymous: true, ...overrides }) }
 }
 
-/** Resolves to the console path of the reports on a post. */
-export async function getCasePath({ context }: TestAccount, postId: string) {
-	const { docs } = await context.firestore
-		.collection('reportCases')
-		.where('target.id', '==', postId)
+/** Resolves to the console path of the reports on a post or a message. */
+export async function getCasePath(targetId: string) {
+	const { docs } = await createDevServerContext()
+		.firestore.collection('reportCases')
+		.where('target.id', '==', targetId)
 		.get()
 	return `/reports?id=${docs[0].id}`
 }

@@ -1,13 +1,14 @@
 import { existsSync } from 'node:fs'
 import path from 'node:path'
 
-const CHROMIUM_EXECUTABLE_NAMES = ['chromium', 'chromium-browser']
+/** In order of preference. The full browser draws a window for each context, at twice the CPU time. */
+const CHROMIUM_EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser']
 
 function findChromiumPath() {
-	const chromiumPath = (process.env.PATH ?? '')
-		.split(path.delimiter)
-		.flatMap(directory => CHROMIUM_EXECUTABLE_NAMES.map(name => path.join(directory, name)))
-		.find(candidatePath => existsSync(candidatePath))
+	const directories = (process.env.PATH ?? '').split(path.delimiter)
+	const chromiumPath = CHROMIUM_EXECUTABLE_NAMES.flatMap(name =>
+		directories.map(directory => path.join(directory, name))
+	).find(candidatePath => existsSync(candidatePath))
 	if (!chromiumPath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set')
 	return chromiumPath
 }

@@ -1,4 +1,12 @@
-import type { Browser, BrowserContextOptions, ConsoleMessage } from '@playwright/test'
+import type {
+	Browser,
+	BrowserContext,
+	BrowserContextOptions,
+	ConsoleMessage
+} from '@playwright/test'
+
+import { getPorts } from '@dev/ports'
+import { removeAbandonedListeners } from '@tests/support/device/abandoned-listeners'
 
 /** Output of the browser and of libraries, which says nothing about our code. */
 const IGNORED_MESSAGE_PATTERNS = [
@@ -25,9 +33,19 @@ export function drainPageErrors() {
 	return pageErrors.splice(0)
 }
 
+/** Registers a cleanup for the context's Firestore listeners, which would slow later tests. */
+function trackListeners(context: BrowserContext) {
+	const inspectRequest = removeAbandonedListeners(getPorts().firestore)
+	context.on('request', request => {
+		const requestLine = `${request.method()} ${request.url()} HTTP/1.1`
+		return inspectRequest(`${requestLine}\r\n\r\n${request.postData() ?? ''}`)
+	})
+}
+
 /** Creates a blank page with storage of its own, like a separate device. */
 export async function createPage(browser: Browser, options: BrowserContextOptions = {}) {
 	const context = await browser.newContext(options)
+	trackListeners(context)
 	context.on('console', recordConsoleMessage)
 	context.on('weberror', event =>
 		pageErrors.push(`uncaught: ${event.error().stack ?? event.error()}`)

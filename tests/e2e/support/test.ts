@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test'
 
+import { runCleanups } from '@tests/support/cleanup'
+
 import { createPage, drainPageErrors } from './pages'
 
 export { expect }
@@ -12,6 +14,7 @@ export const test = baseTest.extend<{ pageErrorCheck: void }>({
 			await use()
 			const pageErrors = drainPageErrors()
 			await Promise.all(browser.contexts().map(context => context.close()))
+			await runCleanups()
 			expect(pageErrors, 'uncaught errors and console warnings').toEqual([])
 		},
 		{ auto: true }
