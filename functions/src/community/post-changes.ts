@@ -10,7 +10,6 @@ import { assertSameRequest } from '../platform/assert-same-request'
 import type { RequestContext } from '../platform/context'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import {
-	type PostRecord,
 	assertIsAuthor,
 	buildContentFields,
 	buildPostRecord,
