@@ -209,6 +209,12 @@ describe('a posting’s applicants', () => {
 		expect(items).toHaveLength(expectedCount)
 	})
 
+	it('can each read their own application', async () => {
+		const application = await fetchApplication(session, { postingId, applicantId: member.id })
+
+		expect(application).toMatchObject({ postingId, status: 'submitted' })
+	})
+
 	it('are hidden from another recruiter', async () => {
 		const otherSession = connectSession(await createRecruiter(context))
 
