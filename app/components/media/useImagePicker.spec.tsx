@@ -99,6 +99,21 @@ describe('useImagePicker', () => {
 		expect(await screen.findByText(/Cover your resident registration number/)).toBeTruthy()
 	})
 
+	it('covers an area through a screen reader’s action', async () => {
+		stubSystemPicker()
+		await openPickerSheet()
+		await pressButton('Take a photo')
+		await screen.findByRole('button', { name: 'Rotate' })
+		for (const view of screen.UNSAFE_root.findAll(({ props }) => props.onLayout))
+			fireEvent(view, 'layout', { nativeEvent: { layout: { width: 390, height: 500 } } })
+
+		fireEvent(screen.getByLabelText('Photo being edited'), 'accessibilityAction', {
+			nativeEvent: { actionName: 'addBox' }
+		})
+
+		expect(await screen.findByText('Covered areas: 1')).toBeTruthy()
+	})
+
 	it('asks before discarding an edit', async () => {
 		stubSystemPicker()
 		await openPickerSheet()

@@ -17,6 +17,7 @@ import { type PickedImage, toImageSource } from '@/libs/image/picked-image'
 import { CropFrame } from './CropFrame'
 import { DragSurface } from './DragSurface'
 import { COVER_COLOR, getRectStyle } from './rect-style'
+import { useEditAccessibility } from './useEditAccessibility'
 
 /** Keeps the crop handles clear of the system's edge gestures. */
 const CANVAS_PADDING = 28
@@ -38,6 +39,7 @@ export function EditorCanvas({
 }: EditorCanvasProps): ReactElement {
 	const { t } = useTranslation('media')
 	const [drag, setDrag] = useState<Drag | null>(null)
+	const accessibilityProps = useEditAccessibility(edit, tool, onChange)
 	const source = useMemo(() => toImageSource(image), [image])
 
 	const viewport = getViewport(edit, tool)
@@ -57,6 +59,7 @@ export function EditorCanvas({
 				accessible
 				role='img'
 				aria-label={t('editor.canvas')}
+				{...accessibilityProps}
 				className='overflow-hidden'
 				style={getRectStyle(frame)}
 			>
