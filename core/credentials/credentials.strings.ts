@@ -129,7 +129,7 @@ export const credentialsStrings = defineStrings({
 			reviewed: '심사 완료',
 			welcome: '이용 시작',
 			welcomeDetail: '메시지, 커뮤니티, 채용',
-			lastChecked: '{{time}}에 확인함'
+			lastChecked: '마지막 확인 {{time}}'
 		},
 		rejected: {
 			title: '인증하지 못했어요',

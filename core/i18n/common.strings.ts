@@ -132,7 +132,7 @@ export const commonStrings = defineStrings({
 		loadFailed: { title: '불러오지 못했어요' },
 		notFound: { title: '더 이상 볼 수 없어요', message: '삭제되었을 수 있어요.' },
 		crash: {
-			title: '문제가 발생했어요',
+			title: '문제가 생겼어요',
 			message: '화면을 표시하지 못했어요. 다시 시도해 주세요.'
 		},
 		picker: {

@@ -114,7 +114,7 @@ export const moderationStrings = defineStrings({
 			queues: {
 				credentials: '인증 심사',
 				reports: '신고',
-				recruiterRequests: '채용 권한 요청',
+				recruiterRequests: '채용 권한 신청',
 				deletionRequests: '탈퇴 요청'
 			},
 			oldest: '가장 오래된 건: {{age}}',
@@ -134,8 +134,8 @@ export const moderationStrings = defineStrings({
 			unknownAuthor: '알 수 없는 작성자',
 			content: '신고 당시 내용',
 			earlierContent: '신고된 다른 버전',
-			verified: '검증됨: 실제로 전송된 메시지와 같아요.',
-			unverified: '검증 안 됨: 신고 전에 메시지가 사라져 원본과 대조하지 못했어요.',
+			verified: '실제로 전송된 메시지와 같은 것을 확인했어요.',
+			unverified: '신고 전에 메시지가 사라져 원본과 대조하지 못했어요.',
 			ownReport: '내 신고',
 			dismiss: '기각',
 			dismissTitle: '신고를 기각할까요?',

@@ -108,7 +108,7 @@ export const postingsStrings = defineStrings({
 			postingCount_one: '공고 {{count}}건',
 			postingCount_other: '공고 {{count}}건',
 			postingCountCapped: '공고 {{total}}건 이상',
-			savedCaption: '스크랩한 공고 중 모집 중인 공고',
+			savedCaption: '모집 중인 스크랩 공고',
 			save: '{{title}} 스크랩',
 			unsave: '{{title}} 스크랩 취소',
 			emptyTitle: '조건에 맞는 공고가 없어요',

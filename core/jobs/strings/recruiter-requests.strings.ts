@@ -72,7 +72,7 @@ export const recruiterRequestsStrings = defineStrings({
 			doctorsOnlyMessage: '의사 면허를 인증하면 채용 권한을 신청할 수 있어요.'
 		},
 		requestQueue: {
-			title: '채용 권한 요청',
+			title: '채용 권한 신청',
 			recruitsFor: '채용 병원',
 			affiliationDiffers: '프로필의 소속과 달라요',
 			approve: '승인',

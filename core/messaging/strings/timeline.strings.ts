@@ -94,8 +94,8 @@ export const timelineStrings = defineStrings({
 		message: {
 			title: '메시지',
 			options: '메시지 옵션',
-			decrypting: '복호화하는 중…',
-			undecryptable: '복호화할 수 없는 메시지예요',
+			decrypting: '메시지를 여는 중…',
+			undecryptable: '암호를 풀 수 없는 메시지예요',
 			originalUnavailable: '원본 메시지를 볼 수 없어요',
 			viewPhoto: '사진 보기',
 			uploading: '사진 올리는 중',
