@@ -30,12 +30,19 @@ const RIGHTS = ['moderator', 'recruiter'] as const
 
 /** Shows the part of the app that the account's stage and rights allow. */
 export function AccountGate(): ReactElement {
-	const { user, hasVerifiedClaim } = useStore(useSession().account)
+	const { account, signOut } = useSession()
+	const { user, hasVerifiedClaim } = useStore(account)
 	const initialQuery = useInitialAccountQuery()
 	useMailLanguageSync(user?.language)
 
 	if (!user && initialQuery.isError)
-		return <StartFailedScreen error={initialQuery.error} onRetry={initialQuery.refetch} />
+		return (
+			<StartFailedScreen
+				error={initialQuery.error}
+				onRetry={initialQuery.refetch}
+				onSignOut={signOut}
+			/>
+		)
 	if (!user || (user.verification === 'verified' && initialQuery.isLoading))
 		return <LaunchScreen />
 

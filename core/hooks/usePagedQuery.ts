@@ -58,7 +58,8 @@ export function usePagedQuery<Item extends { id: string }>({
 
 	return {
 		items,
-		isLoading: query.isLoading,
+		// The previous key's empty result must not pass for this key's.
+		isLoading: query.isLoading || (query.isPlaceholderData && items.length === 0),
 		error: query.error,
 		isLoadingMore: query.isFetchingNextPage,
 		updatedAt: query.dataUpdatedAt,

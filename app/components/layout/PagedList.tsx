@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, type ReactNode, type Ref, useEffect, useEffectEvent } from 'react'
 import { Keyboard, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { isConnectionError } from '@core/api/api-error'
 import type { PagedQuery } from '@core/hooks/usePagedQuery'
@@ -10,6 +9,7 @@ import { CardsSkeleton, ErrorState, OfflineBanner, RowsSkeleton, Spinner } from 
 import { useIsOffline } from '@/hooks/useIsOffline'
 
 import { RetryNotice } from './RetryNotice'
+import { useBodyBottomInset } from './useBodyBottomInset'
 import { useRefreshControl } from './useRefreshControl'
 
 const ITEM_CLASSES = {
@@ -53,7 +53,7 @@ export function PagedList<Item>({
 	skeleton = variant === 'cards' ? <CardsSkeleton /> : <RowsSkeleton />,
 	...listProps
 }: PagedListProps<Item>): ReactElement {
-	const insets = useSafeAreaInsets()
+	const bottomInset = useBodyBottomInset()
 	const refreshControl = useRefreshControl(() => query.refresh())
 	const isDeviceOffline = useIsOffline()
 	const { items, error } = query
@@ -73,7 +73,7 @@ export function PagedList<Item>({
 	}
 
 	function renderListEnd(): ReactNode {
-		if (query.isLoadingMore) return <Spinner className='py-4' />
+		if (query.isLoading || query.isLoadingMore) return <Spinner className='py-4' />
 		if (error && !isDeviceOffline)
 			return (
 				<RetryNotice
@@ -116,7 +116,7 @@ export function PagedList<Item>({
 				maintainVisibleContentPosition={SCROLL_ANCHORING}
 				keyboardShouldPersistTaps='handled'
 				onScrollBeginDrag={() => Keyboard.dismiss()}
-				contentContainerStyle={{ paddingBottom: insets.bottom }}
+				contentContainerStyle={{ paddingBottom: bottomInset }}
 			/>
 		</View>
 	)

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react'
 import { ScrollView, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { cn } from '@/components/ui'
 
+import { useBodyBottomInset } from './useBodyBottomInset'
 import { useRefreshControl } from './useRefreshControl'
 
 interface ScrollBodyProps {
@@ -17,14 +17,14 @@ interface ScrollBodyProps {
 
 /** The scrolling body of a screen with no text input. */
 export function ScrollBody({ children, onRefresh, className, ref }: ScrollBodyProps): ReactElement {
-	const insets = useSafeAreaInsets()
+	const bottomInset = useBodyBottomInset()
 	const refreshControl = useRefreshControl(onRefresh)
 	return (
 		<ScrollView
 			ref={ref}
 			refreshControl={refreshControl}
 			keyboardShouldPersistTaps='handled'
-			contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+			contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
 		>
 			<View className={cn('grow gap-3 p-4', className)}>{children}</View>
 		</ScrollView>

@@ -85,3 +85,17 @@ export function CardsSkeleton({ count = 4, className }: ListSkeletonProps): Reac
 		</SkeletonGroup>
 	)
 }
+
+/** Labelled fields, with no side padding. */
+export function FieldsSkeleton({ count = 4, className }: ListSkeletonProps): ReactElement {
+	return (
+		<SkeletonGroup className={cn('gap-4', className)}>
+			{Array.from({ length: count }, (_, index) => (
+				<View key={index} className='gap-2.5'>
+					<Skeleton className='h-3.5 w-24' />
+					<Skeleton className='h-12 rounded-control' />
+				</View>
+			))}
+		</SkeletonGroup>
+	)
+}

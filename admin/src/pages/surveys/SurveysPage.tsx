@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react'
+import { type ComponentType, type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Route, Routes, useParams } from 'react-router'
 
@@ -20,7 +20,10 @@ function SurveyLoader({
 	const { t } = useTranslation('console')
 	const { surveyId = '' } = useParams()
 	const query = useApiQuery('getSurvey', { surveyId }, { refetchOnMount: 'always' })
-	if (query.data && query.isFetchedAfterMount) return <View key={surveyId} survey={query.data} />
+	// `isFetchedAfterMount` is also true after a failed fetch.
+	const [cachedAt] = useState(query.dataUpdatedAt)
+	if (query.data && query.dataUpdatedAt !== cachedAt)
+		return <View key={surveyId} survey={query.data} />
 
 	return (
 		<PageFrame title={t('pages.surveys')} backPath='/surveys'>

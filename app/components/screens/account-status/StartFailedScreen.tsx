@@ -9,9 +9,15 @@ import { Button, StatusView } from '@/components/ui'
 interface StartFailedScreenProps {
 	error: unknown
 	onRetry(): Promise<unknown>
+	/** Only where signing out would erase nothing: the account has never loaded on this device. */
+	onSignOut?(): Promise<void>
 }
 
-export function StartFailedScreen({ error, onRetry }: StartFailedScreenProps): ReactElement {
+export function StartFailedScreen({
+	error,
+	onRetry,
+	onSignOut
+}: StartFailedScreenProps): ReactElement {
 	const { t } = useTranslation(['account', 'common'])
 	const getErrorMessage = useErrorMessage()
 
@@ -21,7 +27,14 @@ export function StartFailedScreen({ error, onRetry }: StartFailedScreenProps): R
 			tone='warning'
 			title={t('startFailed')}
 			message={getErrorMessage(error)}
-			actions={<Button label={t('common:retry')} onPress={onRetry} />}
+			actions={
+				<>
+					<Button label={t('common:retry')} onPress={onRetry} />
+					{onSignOut && (
+						<Button label={t('signOut')} variant='ghost' onPress={onSignOut} />
+					)}
+				</>
+			}
 		/>
 	)
 }

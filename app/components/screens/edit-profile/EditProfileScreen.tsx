@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { QueryView, Screen, ScreenHeader } from '@/components/layout'
+import { FieldsSkeleton } from '@/components/ui'
 import { useProfileQuery } from '@/hooks/directory/useProfileQuery'
 import { useSession } from '@/hooks/useSession'
 
@@ -14,7 +15,9 @@ export function EditProfileScreen(): ReactElement {
 	return (
 		<Screen>
 			<ScreenHeader title={t('profile.title')} />
-			<QueryView query={query}>{profile => <ProfileForm profile={profile} />}</QueryView>
+			<QueryView query={query} skeleton={<FieldsSkeleton />}>
+				{profile => <ProfileForm profile={profile} />}
+			</QueryView>
 		</Screen>
 	)
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { QueryView, Screen, ScreenHeader } from '@/components/layout'
+import { FieldsSkeleton } from '@/components/ui'
 import { useRecruiterPostingQuery } from '@/hooks/jobs/useRecruiterQueries'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 import type { ScreenProps } from '@/navigation/route-table'
@@ -26,7 +27,7 @@ export function PostingEditorScreen({ route }: ScreenProps<PostingEditorParams>)
 				title={t(isCopy ? 'editor.newTitle' : 'editor.editTitle')}
 				subtitle={recruiterHospitalName}
 			/>
-			<QueryView query={query}>
+			<QueryView query={query} skeleton={<FieldsSkeleton />}>
 				{posting =>
 					isCopy ? (
 						<PostingForm

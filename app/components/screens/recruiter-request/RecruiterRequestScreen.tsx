@@ -8,7 +8,7 @@ import { useFormat } from '@core/hooks/useFormat'
 
 import { FactRow } from '@/components/directory/FactRow'
 import { QueryView, Screen, ScreenHeader, ScrollBody } from '@/components/layout'
-import { EmptyState, RowGroup } from '@/components/ui'
+import { EmptyState, FieldsSkeleton, RowGroup } from '@/components/ui'
 import { useOwnRecruiterRequestQuery } from '@/hooks/jobs/useRecruiterQueries'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
@@ -22,7 +22,7 @@ function LatestRequestBody(): ReactElement {
 	const query = useOwnRecruiterRequestQuery()
 
 	return (
-		<QueryView query={query}>
+		<QueryView query={query} skeleton={<FieldsSkeleton />}>
 			{({ request }) =>
 				request?.status === 'pending' ? (
 					<ScrollBody onRefresh={query.refetch}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { QueryView, Screen, ScreenHeader } from '@/components/layout'
+import { FieldsSkeleton } from '@/components/ui'
 import { useResumeQuery } from '@/hooks/jobs/useResume'
 
 import { ResumeForm } from './ResumeForm'
@@ -13,7 +14,9 @@ export function ResumeEditorScreen(): ReactElement {
 	return (
 		<Screen>
 			<ScreenHeader title={t('resume.title')} />
-			<QueryView query={query}>{({ content }) => <ResumeForm content={content} />}</QueryView>
+			<QueryView query={query} skeleton={<FieldsSkeleton />}>
+				{({ content }) => <ResumeForm content={content} />}
+			</QueryView>
 		</Screen>
 	)
 }
