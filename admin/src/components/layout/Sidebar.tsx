@@ -23,11 +23,11 @@ export function Sidebar({ moderator }: { moderator: UserIdentity }): ReactElemen
 	const overview = useOverviewQuery().data
 
 	return (
-		<header className='relative flex shrink-0 items-center gap-4 overflow-auto border-b bg-surface p-3 lg:w-[250px] lg:flex-col lg:items-stretch lg:border-b-0 lg:border-r'>
-			<div className='shrink-0 px-2 lg:pt-2'>
+		<header className='relative flex shrink-0 flex-wrap items-center gap-4 overflow-auto border-b bg-surface p-3 lg:w-[250px] lg:flex-col lg:flex-nowrap lg:items-stretch lg:border-b-0 lg:border-r'>
+			<div className='mr-auto shrink-0 px-2 lg:pt-2'>
 				<Brand title={t('name')} />
 			</div>
-			<nav className='flex flex-1 gap-0.5 lg:flex-col'>
+			<nav className='flex w-full gap-0.5 max-lg:order-last max-lg:overflow-x-auto max-lg:p-1 lg:flex-1 lg:flex-col'>
 				{CONSOLE_SECTIONS.map(({ name, path, icon: Icon, queueName }) => {
 					const itemCount = queueName && overview?.[queueName].itemCount
 					return (

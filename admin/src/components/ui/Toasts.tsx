@@ -2,11 +2,12 @@ import { CircleAlert, CircleCheck } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { Toaster } from 'sonner'
 
-/** In the corner where a toast covers neither the next applicant's name nor a decision button. */
+/** Beside the sidebar, where a toast covers neither Sign out, the next applicant's name nor a decision button. */
 export function Toasts(): ReactElement {
 	return (
 		<Toaster
 			position='bottom-left'
+			className='lg:!ml-[250px]'
 			icons={{
 				success: <CircleCheck size={18} className='text-success' />,
 				error: <CircleAlert size={18} className='text-danger' />
