@@ -33,7 +33,7 @@ export function AnonymousBlockList(): ReactElement {
 					accessory={
 						<Button
 							size='sm'
-							variant='secondary'
+							variant='tinted'
 							label={t('directory:block.unblock')}
 							onPress={() => unblockHandle(postId, anonHandle)}
 						/>

@@ -22,7 +22,7 @@ export function FactRow({ label, value, note }: FactRowProps): ReactElement {
 					{value}
 				</Text>
 				{!!note && (
-					<Text variant='caption' tone='muted'>
+					<Text variant='caption' tone='muted' className='text-right'>
 						{note}
 					</Text>
 				)}

@@ -48,7 +48,12 @@ export function EvaluationCard({
 			<View className='flex-row rounded-control bg-background px-1 py-2'>
 				{SCORE_METRICS.filter(metric => metric !== mainMetric).map(metric => (
 					<View key={metric} className='flex-1 items-center'>
-						<Text variant='micro' tone='muted' numberOfLines={1}>
+						<Text
+							variant='micro'
+							tone='muted'
+							numberOfLines={1}
+							maxFontSizeMultiplier={1.3}
+						>
 							{t(`shortMetrics.${metric}`)}
 						</Text>
 						<Text variant='secondary' weight='semibold'>

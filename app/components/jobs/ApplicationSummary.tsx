@@ -30,25 +30,34 @@ const PROGRESS_BY_STATUS: Record<ApplicationStatus, Progress | null> = {
 function ProgressSteps({ stepIndex, tone }: Progress): ReactElement {
 	const { t } = useTranslation('jobs')
 	return (
-		<View aria-hidden className='flex-row gap-1'>
-			{STEPS.map((step, index) => (
-				<View key={step} className='flex-1 gap-1.5'>
+		<View aria-hidden className='gap-1.5'>
+			<View className='flex-row gap-1'>
+				{STEPS.map((step, index) => (
 					<View
+						key={step}
 						className={cn(
-							'h-1 rounded-full',
+							'h-1 flex-1 rounded-full',
 							index <= stepIndex ? TONE_FILL_CLASSES[tone] : 'bg-border'
 						)}
 					/>
+				))}
+			</View>
+			{/* A label starts under its bar, and with large text pushes the next one along. */}
+			<View className='flex-row gap-1'>
+				{STEPS.map((step, index) => (
 					<Text
-						variant='caption'
+						key={step}
+						variant='micro'
 						weight={index === stepIndex ? 'semibold' : 'regular'}
 						tone={index === stepIndex ? tone : 'muted'}
 						numberOfLines={1}
+						maxFontSizeMultiplier={1.3}
+						className={index < STEPS.length - 1 ? 'min-w-[24%]' : 'shrink'}
 					>
 						{t(`applicationStatus.${step}`)}
 					</Text>
-				</View>
-			))}
+				))}
+			</View>
 		</View>
 	)
 }

@@ -25,10 +25,10 @@ export function PostingHeading({
 		<View className={cn('flex-row items-center gap-3', className)}>
 			<HospitalTile hospitalName={hospitalName} />
 			<View className='flex-1 gap-0.5'>
-				<Text variant='headline' numberOfLines={2}>
+				<Text variant='headline' numberOfLines={3}>
 					{title}
 				</Text>
-				<Text variant='caption' tone='muted' numberOfLines={2}>
+				<Text variant='caption' tone='muted' numberOfLines={3}>
 					{subtitle}
 				</Text>
 			</View>

@@ -29,7 +29,8 @@ function ApplicantCountRow({ counts }: { counts: ApplicantCounts }): ReactElemen
 							{formatNumber(count)}
 						</Text>
 						<Text
-							variant='caption'
+							variant='micro'
+							maxFontSizeMultiplier={1.3}
 							tone={isHighlighted ? 'primary' : 'muted'}
 							numberOfLines={1}
 						>

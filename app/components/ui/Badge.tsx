@@ -30,6 +30,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
 				weight='semibold'
 				tone={tone}
 				numberOfLines={1}
+				maxFontSizeMultiplier={1.4}
 				className='shrink'
 			>
 				{label}

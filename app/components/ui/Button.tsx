@@ -28,7 +28,7 @@ const getButtonClasses = cva('items-center justify-center', {
 			ghost: ''
 		},
 		size: {
-			md: 'min-h-[50px] rounded-control px-4 py-2',
+			md: 'min-h-[50px] rounded-control px-3 py-2',
 			sm: 'min-h-[34px] rounded-full px-3.5 py-1'
 		}
 	}
@@ -84,6 +84,7 @@ export function Button({
 						<Text
 							variant={isSmall ? 'label' : 'headline'}
 							tone={tone}
+							maxFontSizeMultiplier={1.4}
 							className='shrink text-center'
 						>
 							{label}

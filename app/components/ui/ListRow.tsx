@@ -68,17 +68,20 @@ export function ListRow({
 		<>
 			{leading}
 			{icon && <IconTile icon={icon} tone={tone} size={iconSize} />}
-			<View className='flex-1 gap-0.5'>
-				<Text weight='semibold' numberOfLines={2}>
-					{title}
-				</Text>
-				{!!subtitle && (
-					<Text variant='caption' tone='muted'>
-						{subtitle}
+			{/* `trailing` moves below a lone title that does not fit beside it. */}
+			<View className='flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1'>
+				<View className={cn('gap-0.5', subtitle ? 'flex-1' : 'shrink grow')}>
+					<Text weight='semibold' numberOfLines={3}>
+						{title}
 					</Text>
-				)}
+					{!!subtitle && (
+						<Text variant='caption' tone='muted'>
+							{subtitle}
+						</Text>
+					)}
+				</View>
+				{trailing}
 			</View>
-			{trailing}
 			{isSelectable && <SelectionMark isSelected={isSelected} />}
 			{isChevronVisible && <Icon icon={ChevronRight} size={18} tone='muted' />}
 		</>

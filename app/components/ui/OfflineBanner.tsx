@@ -33,13 +33,13 @@ export function OfflineBanner({ savedAt, message }: OfflineBannerProps): ReactEl
 		<View
 			role='status'
 			aria-live='polite'
-			className='min-h-9 flex-row items-center justify-center gap-1.5 bg-warning/12 px-4 py-2'
+			className='min-h-9 flex-row flex-wrap content-center items-center justify-center gap-x-1.5 bg-warning/12 px-4 py-2'
 		>
 			<Icon icon={WifiOff} size={14} tone='warning' />
 			<Text variant='label' weight='bold' tone='warning'>
 				{t('offline.title')}
 			</Text>
-			<Text variant='label' weight='regular' tone='warning' className='shrink'>
+			<Text variant='label' weight='regular' tone='warning' className='shrink text-center'>
 				{message ?? describeCache()}
 			</Text>
 		</View>

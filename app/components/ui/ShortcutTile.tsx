@@ -24,10 +24,10 @@ export function ShortcutTile({
 		<Card
 			aria-label={label}
 			onPress={onPress}
-			className='min-h-[70px] flex-1 items-center gap-1 px-1 py-3'
+			className='min-h-[70px] flex-1 items-center gap-1 px-0.5 py-3'
 		>
 			<Icon icon={icon} size={22} tone={tone} />
-			<Text variant='label' className='text-center'>
+			<Text variant='label' maxFontSizeMultiplier={1.3} className='text-center'>
 				{label}
 			</Text>
 		</Card>

@@ -17,7 +17,7 @@ export function BlockedUsersScreen(): ReactElement {
 	return (
 		<Screen>
 			<ScreenHeader title={t('blocked.title')} />
-			<View className='px-4 pt-3.5'>
+			<View className='px-4 pb-2 pt-3.5'>
 				<ChipRow>
 					{LIST_NAMES.map(name => (
 						<Chip

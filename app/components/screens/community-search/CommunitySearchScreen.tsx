@@ -43,7 +43,7 @@ export function CommunitySearchScreen({
 				title={t('search.title')}
 				subtitle={boardId && getBoardName(boardId, club?.name)}
 			/>
-			<View className='gap-3 px-4 pb-1 pt-3.5'>
+			<View className='gap-3 px-4 pb-2 pt-3.5'>
 				<SearchField
 					value={text}
 					onChangeText={setText}

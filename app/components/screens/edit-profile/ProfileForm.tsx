@@ -78,7 +78,7 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
 					<Text variant='title' className='mt-3 text-center'>
 						{profile.name}
 					</Text>
-					<View className='flex-row gap-6'>
+					<View className='flex-row flex-wrap justify-center gap-x-6'>
 						<TextButton
 							label={hasPhoto ? t('profile.changePhoto') : t('profile.addPhoto')}
 							onPress={pickImage}

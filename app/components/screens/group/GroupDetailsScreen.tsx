@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import type { PagedQuery } from '@core/hooks/usePagedQuery'
 import { type Conversation, isGroupManager } from '@core/messaging/conversation'
@@ -91,10 +92,12 @@ function GroupMemberRow({
 			title={name}
 			subtitle={profile && getSubtitle(profile)}
 			trailing={
-				<>
-					{isOwn && <Badge label={t('you')} />}
-					{isManager && <Badge tone='primary' label={t('group.manager')} />}
-				</>
+				(isOwn || isManager) && (
+					<View className='items-end gap-1'>
+						{isOwn && <Badge label={t('you')} />}
+						{isManager && <Badge tone='primary' label={t('group.manager')} />}
+					</View>
+				)
 			}
 			hasChevron={!isOwn}
 			onPress={isOwn ? undefined : onPress}

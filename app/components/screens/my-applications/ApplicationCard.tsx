@@ -36,22 +36,24 @@ export function ApplicationCard({ application, onViewResume }: ApplicationCardPr
 				)}
 			</Touchable>
 			<Divider />
-			<View className='min-h-11 flex-row items-center gap-4'>
-				<Text variant='caption' tone='muted' className='flex-1'>
+			<View className='flex-row flex-wrap items-center justify-end gap-x-4'>
+				<Text variant='caption' tone='muted' className='mr-auto py-3.5'>
 					{t('applications.appliedAt', {
 						date: formatDate(createdAt, { style: 'short' })
 					})}
 				</Text>
-				{canWithdraw(status) && (
-					<TextButton
-						tone='danger'
-						label={t('applications.withdraw')}
-						onPress={() => withdrawApplication(application)}
-					/>
-				)}
-				{resumeSnapshot && (
-					<TextButton label={t('applications.viewResume')} onPress={onViewResume} />
-				)}
+				<View className='flex-row gap-4'>
+					{canWithdraw(status) && (
+						<TextButton
+							tone='danger'
+							label={t('applications.withdraw')}
+							onPress={() => withdrawApplication(application)}
+						/>
+					)}
+					{resumeSnapshot && (
+						<TextButton label={t('applications.viewResume')} onPress={onViewResume} />
+					)}
+				</View>
 			</View>
 		</Card>
 	)

@@ -33,8 +33,8 @@ export function PointEntryRow({ entry }: { entry: PointEntry }): ReactElement {
 						{formatPointDelta(entry.delta)}
 					</Text>
 				</View>
-				<View className='flex-row gap-3'>
-					<Text variant='caption' tone='muted' className='flex-1'>
+				<View className='flex-row flex-wrap justify-between gap-x-3'>
+					<Text variant='caption' tone='muted'>
 						{t(`kinds.${entry.kind}`)} · {formatDate(entry.createdAt)}
 					</Text>
 					<Text variant='caption' tone='muted'>

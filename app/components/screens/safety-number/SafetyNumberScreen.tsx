@@ -59,7 +59,7 @@ function SafetyNumberComparison({
 				{verifiedKeyVersion !== null && !isVerified && (
 					<Notice tone='warning' message={t('safety.changed')} />
 				)}
-				<Card className='flex-row flex-wrap gap-y-3 py-5'>
+				<Card className='flex-row flex-wrap gap-y-3 px-1 py-5'>
 					{blocks.map((block, index) => (
 						<Text
 							key={index}
