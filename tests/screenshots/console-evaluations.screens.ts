@@ -1,21 +1,17 @@
-import { createConsoleTranslator, openConsole } from '@tests/e2e/support/console'
-import { stallRequests } from '@tests/e2e/support/network-states'
-
-import { expect, test } from './support/test'
+import { pressButton } from './support/controls'
+import { stallRequests } from './support/requests'
+import { signInToConsole } from './support/sign-in'
+import { consoleTest, expect } from './support/test'
 
 const CSV = `연도,병원명,전문과목,근무시간,교육,복지,안전,응답자 수,의견 요약
 2026,Hanbit University Hospital,외과,3.1,4.5,3.8,4.2,42,Plenty of supervised operating time from the second year.
 2026,하늘대학교병원,내과,2.4,4.4,3.1,3.7,51,증례가 다양하고 교수진의 지도가 꼼꼼합니다.
 2026,Daon Hospital,병리과,3.9,3,2.8,3.2,3,`
 
-test('evaluation list, editor and import', async ({ browser, locale, capture }) => {
-	const t = createConsoleTranslator(locale)
-	const page = await openConsole(browser, { path: '/evaluations' })
-	const editButton = page.getByRole('table').getByRole('button').first()
-	await expect(editButton).toBeVisible()
-	await capture('list', page)
-	await editButton.click()
-	await capture('edit', page)
+consoleTest('evaluation editor and import', async ({ page, t, capture }) => {
+	await signInToConsole(page, '/evaluations')
+	await page.getByRole('table').getByRole('button').first().click()
+	await capture('edit')
 	await page.keyboard.press('Escape')
 
 	async function chooseFile(content, tableName) {
@@ -25,18 +21,16 @@ test('evaluation list, editor and import', async ({ browser, locale, capture }) 
 		await expect(page.getByRole('table', { name: tableName })).toBeVisible()
 	}
 
-	await page.getByRole('button', { name: t('consoleEvaluations:import.open') }).click()
-	await capture('import', page)
+	await pressButton(page, t('consoleEvaluations:import.open'))
+	await capture('import')
 	await chooseFile(
 		CSV.replace('4.5', '45').replace('내과', '순환기').replace('2.8', ''),
 		t('consoleEvaluations:import.issues')
 	)
-	await capture('import-errors', page)
+	await capture('import-errors')
 	await chooseFile(CSV, t('consoleEvaluations:import.preview'))
-	await capture('import-preview', page)
+	await capture('import-preview')
 	await stallRequests(page)
-	await page
-		.getByRole('button', { name: t('consoleEvaluations:import.submit'), exact: true })
-		.click()
-	await capture('import-progress', page)
+	await pressButton(page, t('consoleEvaluations:import.submit'))
+	await capture('import-progress')
 })

@@ -1,6 +1,8 @@
+import { CONSOLE_SECTIONS } from '@admin/components/layout/console-sections'
+
 import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
+import { signInAs } from '@tests/e2e/support/app'
 import {
-	clickButton,
 	createConsoleTranslator,
 	enterSignInCode,
 	getConsoleUrl,
@@ -8,81 +10,77 @@ import {
 	requestSignInCode,
 	waitForContent
 } from '@tests/e2e/support/console'
-import { createDoctor } from '@tests/e2e/support/console-records'
-import { disconnectNetwork, failRequests, stallRequests } from '@tests/e2e/support/network-states'
+import { createApplicant, createDoctor } from '@tests/e2e/support/console-records'
 
-import { expect, test } from './support/test'
+import {
+	confirmDialog,
+	getRow,
+	openConsoleSection,
+	pressButton,
+	pressRow,
+	waitForText
+} from './support/controls'
+import { signInToConsole } from './support/sign-in'
+import { consoleTest, expect, test } from './support/test'
 
-async function openSection(page, path: string) {
-	await page.locator(`nav a[href="${path}"]`).click()
-	await page.locator(`nav a[href="${path}"][aria-current]`).waitFor()
-}
+consoleTest('sections', async ({ page, states }) => {
+	const [overview, ...otherSections] = CONSOLE_SECTIONS
+	await states.captureLoadingAndError('start', () => signInToConsole(page, overview.path))
+	await states.captureAll(
+		overview.name,
+		states.retryLoading,
+		/getModerationOverview|listAuditEntries/
+	)
+	for (const { name, path } of otherSections)
+		await states.captureAll(name, () => openConsoleSection(page, path))
+})
 
-test('moderator pages', async ({ browser, locale, capture }) => {
-	test.slow()
-	const t = createConsoleTranslator(locale)
-	const page = await openConsole(browser)
-
-	async function captureContent(name: string) {
-		await waitForContent(page)
-		await capture(name, page)
-	}
-
+consoleTest('reviews', async ({ page, t, capture, states }) => {
 	async function captureDialog(name: string, buttonLabel: string) {
-		await page.getByRole('button', { name: buttonLabel }).last().click()
-		await capture(name, page)
+		await pressButton(page, new RegExp(buttonLabel))
+		await capture(`${name}-dialog`)
 		await page.keyboard.press('Escape')
 	}
 
-	await captureContent('overview')
-	await openSection(page, '/credentials')
-	await captureContent('credentials')
-	await captureDialog('credential-rejection', t('credentials:review.rejectTitle'))
-	await clickButton(page, t('console:photo.rotate'))
-	await clickButton(page, t('console:photo.zoomIn'))
-	await captureDialog('credential-approval', t('credentials:review.approve'))
-	await page.getByRole('group').getByRole('button').last().click()
-	await captureContent('credentials-rejected')
-	await openSection(page, '/reports')
-	await captureContent('reports')
-	await captureDialog('report-ban', t('moderation:review.ban'))
-	await openSection(page, '/recruiters')
-	await captureContent('recruiter-requests')
-	await clickButton(page, t('consoleRecruiters:staff.title'))
-	await captureContent('staff')
-	await captureDialog('staff-invitation', t('consoleRecruiters:invitation.title'))
-	await openSection(page, '/members')
-	await page.getByRole('searchbox').fill('no such name')
-	await expect(page.getByText(t('consoleMembers:emptyTitle'))).toBeVisible()
-	await captureContent('members-empty')
-	await page.getByRole('searchbox').fill('k')
-	await page.getByRole('button', { name: SEED_ACCOUNTS.recruiter.email }).click()
-	await captureContent('member')
-	await captureDialog('member-points', t('consoleMembers:actions.adjustMemberPoints.label'))
-	await openSection(page, '/deletion-requests')
-	await captureContent('deletion-requests')
-	await openSection(page, '/audit-log')
-	await captureContent('audit-log')
-	await page.setViewportSize({ width: 820, height: 1100 })
-	await openSection(page, '/credentials')
-	await captureContent('credentials-tablet')
-})
-
-test('loading, error and offline', async ({ browser, capture }) => {
-	const page = await openConsole(browser)
-	await waitForContent(page)
-
-	for (const [name, path, changeNetwork, role] of [
-		['loading', '/credentials', stallRequests, 'status'],
-		['error', '/audit-log', failRequests, 'alert'],
-		['offline', '/credentials', disconnectNetwork, 'main']
-	] as const) {
-		const restoreNetwork = await changeNetwork(page)
-		await openSection(page, path)
-		await expect(page.getByRole(role).first()).toBeVisible()
-		await capture(name, page)
-		await restoreNetwork()
+	async function captureDetailPane(name: string, path: string, rowText: string) {
+		await openConsoleSection(page, path)
+		await expect(getRow(page, rowText)).toBeVisible()
+		await states.captureAll(name, () => pressRow(page, rowText))
 	}
+
+	await createApplicant('Moon Chaeyoung')
+	await signInToConsole(page, '/')
+	await captureDetailPane('credential', '/credentials', 'Jang Taeho')
+	await captureDialog('rejection', t('credentials:review.rejectTitle'))
+	await pressRow(page, 'Moon Chaeyoung')
+	await expect(page.getByRole('heading', { name: 'Moon Chaeyoung' })).toBeVisible()
+	await pressButton(page, t('credentials:review.approve'))
+	await capture('approval-dialog')
+	await confirmDialog(page, t('credentials:review.approve'))
+	await waitForText(page, t('credentials:review.approved', { name: 'Moon Chaeyoung' }))
+	await states.captureContent('approval-toast')
+	await pressButton(page, t('credentials:status.rejected'))
+	await waitForText(page, t('credentials:review.photoDeleted'))
+	await capture('credential-rejected')
+
+	await captureDetailPane('report', '/reports', 'investment room')
+	await captureDialog('ban', t('moderation:review.ban'))
+	await openConsoleSection(page, '/recruiters')
+	await pressButton(page, t('consoleRecruiters:staff.title'))
+	await states.captureContent('staff')
+	await captureDialog('invitation', t('consoleRecruiters:invitation.title'))
+
+	await openConsoleSection(page, '/members')
+	await page.getByRole('searchbox').fill('no such name')
+	await waitForText(page, t('consoleMembers:emptyTitle'))
+	await capture('members-empty')
+	await page.getByRole('searchbox').fill('kang')
+	await captureDetailPane('member', '/members', SEED_ACCOUNTS.recruiter.email)
+	await captureDialog('points', t('consoleMembers:actions.adjustMemberPoints.label'))
+
+	await page.setViewportSize({ width: 820, height: 1100 })
+	await openConsoleSection(page, '/credentials')
+	await states.captureContent('credentials-tablet')
 })
 
 test('public pages', async ({ browser, locale, viewport, capture }) => {
@@ -98,6 +96,7 @@ test('public pages', async ({ browser, locale, viewport, capture }) => {
 
 	await capturePath('public-sign-in', '/')
 	await capturePath('public-terms', '/terms')
+	await capturePath('public-privacy', '/privacy')
 	await capturePath('public-not-found', '/missing')
 	await capturePath('public-deletion-email', '/delete-account')
 	await requestSignInCode(page, email, t)
@@ -105,11 +104,11 @@ test('public pages', async ({ browser, locale, viewport, capture }) => {
 	await enterSignInCode(page, email, t)
 	await expect(page.getByRole('checkbox')).toBeVisible()
 	await capture('public-deletion-form', page)
-	await clickButton(page, t('deletion:submit'))
+	await pressButton(page, t('deletion:submit'))
 	await expect(page.getByRole('checkbox')).toBeHidden()
 	await capture('public-deletion-done', page)
 
-	const refusedPage = await openConsole(browser, { account: SEED_ACCOUNTS.surgeon, viewport })
-	await waitForContent(refusedPage)
-	await capture('public-refusal', refusedPage)
+	await signInAs(page, SEED_ACCOUNTS.surgeon, getConsoleUrl('/'))
+	await waitForText(page, t('console:refusal.title'))
+	await capture('public-refusal', page)
 })

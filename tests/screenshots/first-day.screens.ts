@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test'
 
 import { formatCalendarDate } from '@core/i18n/format'
-import { MINUTE_MS } from '@core/time/durations'
 import { getSeoulDate } from '@core/time/seoul-date'
 
 import { clearEmulators } from '@dev/backend/reset-to-seed'
@@ -15,7 +14,14 @@ import {
 import { pickImage } from '@tests/e2e/support/image-picker'
 import { createEmailAddress, signInWithCode } from '@tests/e2e/support/sign-in'
 
-import { confirmDialog, getTextBox, pressButton, waitForText } from './support/controls'
+import {
+	confirmDialog,
+	getTextBox,
+	openConsoleSection,
+	openTab,
+	pressButton,
+	waitForText
+} from './support/controls'
 import { restoreSeed, runGrantModerator } from './support/empty-project'
 import { expect, test } from './support/test'
 
@@ -24,10 +30,6 @@ const STUDENT_NAME = 'Lim Dahye'
 const HOSPITAL_NAME = 'Daon Hospital'
 const POST_TITLE = 'What should I read before my first rotation?'
 const POSTING_TITLE = 'Intern, surgery'
-
-async function openTab(page: Page, name: string) {
-	await page.getByRole('tab', { name }).click()
-}
 
 async function pickOption(page: Page, fieldLabel: string, optionLabel: string) {
 	await pressButton(page, new RegExp(`^${fieldLabel}`))
@@ -70,7 +72,7 @@ async function registerMembers({ doctorPage, studentPage, capture }) {
 }
 
 async function approveMembers({ consolePage, doctorPage, studentPage, capture }) {
-	await consolePage.locator('nav a[href="/credentials"]').click()
+	await openConsoleSection(consolePage, '/credentials')
 	for (const [name, page] of [
 		[DOCTOR_NAME, doctorPage],
 		[STUDENT_NAME, studentPage]
@@ -86,11 +88,9 @@ async function approveMembers({ consolePage, doctorPage, studentPage, capture })
 	await capture('03-console-queue-empty', consolePage)
 }
 
-async function captureEmptyStates({ doctorPage, studentPage, capture }) {
-	for (const [role, page] of [
-		['doctor', doctorPage],
-		['student', studentPage]
-	]) {
+/** The later steps then show that a cached empty list picks up its first item. */
+async function visitEmptyTabs({ doctorPage, studentPage }) {
+	for (const page of [doctorPage, studentPage]) {
 		for (const [tabName, expectedText] of [
 			['Messages', 'No conversations yet — start one'],
 			['Community', 'No clubs yet'],
@@ -100,18 +100,7 @@ async function captureEmptyStates({ doctorPage, studentPage, capture }) {
 		]) {
 			await openTab(page, tabName)
 			await waitForText(page, expectedText)
-			await capture(`04-${role}-${tabName.toLowerCase()}`, page)
 		}
-	}
-	for (const [shortcutName, expectedText] of [
-		['News', 'No articles yet'],
-		['Evaluations', 'No evaluations yet'],
-		['Surveys', 'No surveys for you right now']
-	]) {
-		await pressButton(studentPage, shortcutName)
-		await waitForText(studentPage, expectedText)
-		await capture(`05-${shortcutName.toLowerCase()}`, studentPage)
-		await pressButton(studentPage, 'Back')
 	}
 }
 
@@ -129,7 +118,7 @@ async function exchangeMessages({ doctorPage, studentPage, capture }) {
 	await getTextBox(doctorPage, 'Message').fill(answer)
 	await pressButton(doctorPage, 'Send')
 	await waitForText(studentPage, answer)
-	await capture('06-conversation', studentPage)
+	await capture('04-conversation', studentPage)
 	for (const page of [doctorPage, studentPage]) await pressButton(page, 'Back')
 }
 
@@ -137,7 +126,7 @@ async function discussPost({ doctorPage, studentPage, capture }) {
 	await openTab(studentPage, 'Community')
 	await pressButton(studentPage, /Anonymous board/)
 	await waitForText(studentPage, 'No posts yet')
-	await capture('07-board-empty', studentPage)
+	await capture('05-board-empty', studentPage)
 	await pressButton(studentPage, 'Write a post')
 	await getTextBox(studentPage, 'Title').fill(POST_TITLE)
 	await getTextBox(studentPage, 'Text').fill('I start in surgery next month.')
@@ -151,7 +140,7 @@ async function discussPost({ doctorPage, studentPage, capture }) {
 	await getTextBox(doctorPage, 'Comment anonymously').fill('Anatomy, the night before each case.')
 	await pressButton(doctorPage, 'Send')
 	await expect(doctorPage.getByRole('button', { name: 'Reply to Anon 2' })).toBeVisible()
-	await capture('08-post', doctorPage)
+	await capture('06-post', doctorPage)
 	await pressButton(doctorPage, 'Back')
 	await pressButton(doctorPage, 'Back')
 }
@@ -164,7 +153,7 @@ async function createClub({ studentPage, capture }) {
 	await waitForText(studentPage, 'No posts yet')
 	await pressButton(studentPage, 'Back')
 	await waitForText(studentPage, 'Suture practice')
-	await capture('09-community', studentPage)
+	await capture('07-community', studentPage)
 }
 
 async function grantRecruiterRights({ consolePage, doctorPage }) {
@@ -175,7 +164,7 @@ async function grantRecruiterRights({ consolePage, doctorPage }) {
 	await pressButton(doctorPage, 'Send request')
 	await waitForText(doctorPage, 'We are reviewing your request')
 
-	await consolePage.locator('nav a[href="/recruiters"]').click()
+	await openConsoleSection(consolePage, '/recruiters')
 	await pressButton(consolePage, 'Approve')
 	await confirmDialog(consolePage, 'Approve')
 	await pressButton(doctorPage, 'Open the dashboard')
@@ -195,13 +184,13 @@ async function publishPosting({ doctorPage, studentPage, capture }) {
 	await getTextBox(doctorPage, 'E-mail').fill('careers@example.com')
 	await pressButton(doctorPage, 'Publish')
 	await expect(doctorPage.getByRole('button', { name: POSTING_TITLE })).toBeVisible()
-	await capture('10-dashboard', doctorPage)
+	await capture('08-dashboard', doctorPage)
 
 	await openTab(studentPage, 'Calendar')
 	await expect(
 		studentPage.getByRole('button', { name: new RegExp(`^${today},.*Job deadline`) })
 	).toBeVisible()
-	await capture('11-calendar', studentPage)
+	await capture('09-calendar', studentPage)
 }
 
 async function submitApplication({ studentPage, capture }) {
@@ -213,7 +202,7 @@ async function submitApplication({ studentPage, capture }) {
 	await pressButton(studentPage, 'Done')
 	await pressButton(studentPage, 'Save')
 	await studentPage.getByRole('checkbox', { name: HOSPITAL_NAME }).click()
-	await capture('12-resume', studentPage)
+	await capture('10-resume', studentPage)
 	await pressButton(studentPage, 'Send application')
 	await waitForText(studentPage, 'Application sent')
 	await pressButton(studentPage, 'Back')
@@ -235,15 +224,14 @@ async function inviteToInterview({ doctorPage, studentPage, capture }) {
 	await expect(
 		studentPage.getByRole('button', { name: new RegExp(`^${POSTING_TITLE}.*Interview`) })
 	).toBeVisible()
-	await capture('13-applicant', doctorPage)
-	await capture('14-interview', studentPage)
+	await capture('11-applicant', doctorPage)
+	await capture('12-interview', studentPage)
 }
 
 test.beforeAll(clearEmulators)
 test.afterAll(restoreSeed)
 
 test('the first day of an empty project', async ({ browser, capture }) => {
-	test.setTimeout(5 * MINUTE_MS)
 	const [consolePage, doctorPage, studentPage] = await Promise.all([
 		openConsole(browser, { account: null }),
 		openApp(browser),
@@ -254,7 +242,7 @@ test('the first day of an empty project', async ({ browser, capture }) => {
 		appointModerator,
 		registerMembers,
 		approveMembers,
-		captureEmptyStates,
+		visitEmptyTabs,
 		exchangeMessages,
 		discussPost,
 		createClub,

@@ -14,99 +14,81 @@ import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { createDevServerContext } from '@dev/server-context'
 import { signInAs } from '@tests/e2e/support/app'
 import { pickImage } from '@tests/e2e/support/image-picker'
-import { disconnectNetwork, stallRequests } from '@tests/e2e/support/network-states'
+import { disconnectNetwork } from '@tests/e2e/support/network-states'
 import { createVerifiedDoctor, replaceDevice } from '@tests/support/accounts'
 
+import {
+	LONG_PRESS,
+	closeSheet,
+	confirmDialog,
+	getButton,
+	getRow,
+	getText,
+	pressButton,
+	pressButtons,
+	pressRow,
+	selectRadio,
+	toggleCheckbox,
+	waitForText
+} from './support/controls'
+import { signInOnNewDevice } from './support/sign-in'
 import { expect, test } from './support/test'
 
 const { surgeon, internist, pediatrician, radiologist, student, resident } = SEED_ACCOUNTS
 
-function findText(page, text) {
-	return page.getByText(text).filter({ visible: true }).first()
-}
+test('list and direct conversation', async ({ page, t, capture, states }) => {
+	await states.captureAll('list', () => signInAs(page, surgeon), /conversations/)
+	await states.captureAll('direct', () => pressRow(page, internist.name), /messages/)
 
-function pressButton(page, name) {
-	return page.getByRole('button', { name, exact: true }).first().click()
-}
-
-function openRow(page, text, options = {}) {
-	return page.getByRole('button', { name: text }).first().click(options)
-}
-
-test('list and direct conversation', async ({ page, t, capture }) => {
-	await signInAs(page, surgeon)
-	await expect(findText(page, 'OR 3 is ready for you')).toBeVisible()
-	await expect(findText(page, 'The slides are in')).toBeVisible()
-	await capture('01-list')
-
-	const releaseRequests = await stallRequests(page)
-	await openRow(page, internist.name)
-	await capture('02-direct-loading')
-	await releaseRequests()
-	await expect(
-		page.getByRole('button', { name: t('messaging:message.viewPhoto') }).locator('img')
-	).toBeVisible()
-	await capture('03-direct')
-
-	await findText(page, 'Repeat the lactate').click({ delay: 800 })
-	await capture('04-message-options')
+	await getText(page, 'Repeat the lactate').click(LONG_PRESS)
+	await capture('message-options')
 	await pressButton(page, t('messaging:message.report'))
 	await expect(page.getByRole('radio').first()).toBeVisible()
-	await capture('05-report')
-	await page.keyboard.press('Escape')
+	await capture('report')
+	await closeSheet(page)
 
-	await pressButton(page, t('moreOptions'))
-	await capture('06-conversation-options')
-	await pressButton(page, t('messaging:safety.title'))
+	await pressButton(page, t('common:moreOptions'))
+	await capture('conversation-options')
+	await states.captureAll('safety-number', () => pressButton(page, t('messaging:safety.title')))
 	await pressButton(page, t('messaging:safety.markVerified'))
-	await capture('07-safety-number')
-	await pressButton(page, t('back'))
+	await capture('safety-number-verified')
+	await pressButton(page, t('common:back'))
 
 	await disconnectNetwork(page)
 	await page.getByRole('textbox').fill('108/64 and holding. Will do.')
-	await pressButton(page, t('send'))
-	await findText(page, 'Repeat the lactate').click({ delay: 800 })
+	await pressButton(page, t('common:send'))
+	await getText(page, 'Repeat the lactate').click(LONG_PRESS)
 	await pressButton(page, t('messaging:message.reply'))
-	await expect(
-		page.getByRole('button', { name: t('messaging:composer.cancelReply') })
-	).toBeVisible()
-	await capture('08-offline-reply')
+	await expect(getButton(page, t('messaging:composer.cancelReply'))).toBeVisible()
+	await capture('offline-reply')
 	await pressButton(page, t('messaging:message.viewPhoto'))
-	await capture('09-photo-viewer')
+	await capture('photo-viewer')
 })
 
-test('groups', async ({ page, t, capture }) => {
+test('groups', async ({ page, t, capture, states }) => {
 	await signInAs(page, surgeon)
-	await openRow(page, 'Surgery night duty', { delay: 800 })
-	await capture('10-row-options')
-	await page.keyboard.press('Escape')
-	await openRow(page, 'Surgery night duty')
-	await expect(findText(page, 'Consent is signed')).toBeVisible()
-	await capture('11-group')
+	await getRow(page, 'Surgery night duty').click(LONG_PRESS)
+	await capture('row-options')
+	await closeSheet(page)
+	await pressRow(page, 'Surgery night duty')
+	await waitForText(page, 'Consent is signed')
+	await capture('group')
 
-	await openRow(page, 'Surgery night duty')
-	await expect(findText(page, internist.name)).toBeVisible()
-	await capture('12-group-details')
-	await openRow(page, resident.name)
-	await capture('13-member-options')
-	await page.keyboard.press('Escape')
+	await pressRow(page, 'Surgery night duty')
+	await waitForText(page, internist.name)
+	await capture('group-details')
+	await states.captureOffline('group-details')
+	await pressRow(page, resident.name)
+	await capture('member-options')
+	await closeSheet(page)
 	await pressButton(page, t('messaging:group.rename'))
-	await capture('14-rename')
-	await page.keyboard.press('Escape')
-	await pressButton(page, t('messaging:group.add'))
-	await expect(page.getByRole('checkbox').nth(3)).toBeVisible()
-	await capture('15-add-members')
-	for (let step = 0; step < 3; step++) await pressButton(page, t('back'))
+	await capture('rename')
+	await closeSheet(page)
+	await pressButtons(page, [t('common:back'), t('common:back')])
 
 	await pressButton(page, t('messaging:list.search'))
 	await page.getByRole('searchbox').fill('zzz')
-	await capture('16-search-empty')
-	await pressButton(page, t('messaging:empty.findColleague'))
-	await capture('17-new-chat')
-	await openRow(page, t('messaging:newGroup'))
-	await page.getByRole('checkbox').first().click()
-	await pressButton(page, t('messaging:group.create'))
-	await capture('18-new-group-invalid')
+	await capture('search-empty')
 })
 
 test('whisper and shooter', async ({ page, t, capture }) => {
@@ -127,31 +109,29 @@ test('whisper and shooter', async ({ page, t, capture }) => {
 	])
 
 	await signInAs(page, surgeon)
-	await expect(findText(page, 'The slides are in')).toBeVisible()
+	await waitForText(page, 'The slides are in')
 	await pressButton(page, t('messaging:newWhisper'))
-	await capture('20-new-whisper')
-	await openRow(page, pediatrician.name)
-	await openRow(page, t('messaging:whisper.tapToOpen'))
+	await pressRow(page, pediatrician.name)
+	await pressRow(page, t('messaging:whisper.tapToOpen'))
 	await expect(page.getByRole('timer')).toBeVisible()
-	await capture('21-whisper')
-	await pressButton(page, t('back'))
+	await capture('whisper')
+	await pressButton(page, t('common:back'))
 
 	await pressButton(page, t('messaging:newShooter'))
-	for (const { name } of [radiologist, internist, pediatrician])
-		await page.getByRole('checkbox', { name }).click()
-	await capture('22-shooter')
+	for (const { name } of [radiologist, internist, pediatrician]) await toggleCheckbox(page, name)
+	await capture('shooter')
 	await pressButton(page, t('messaging:composer.addPhoto'))
 	await pickImage(page)
-	await capture('23-shooter-photo')
+	await capture('shooter-photo')
 	await disconnectNetwork(page)
-	await pressButton(page, t('send'))
-	await expect(page.getByRole('button', { name: t('messaging:newShooter') })).toBeVisible()
-	await capture('24-shooter-queued')
-	await openRow(page, new RegExp(`^${radiologist.name}`))
-	await capture('25-photo-queued')
-	await pressButton(page, t('back'))
-	await openRow(page, 'Journal club')
-	await capture('25-timeline-not-cached')
+	await pressButton(page, t('common:send'))
+	await expect(getButton(page, t('messaging:newShooter'))).toBeVisible()
+	await capture('shooter-queued')
+	await pressRow(page, new RegExp(`^${radiologist.name}`))
+	await capture('photo-queued')
+	await pressButton(page, t('common:back'))
+	await pressRow(page, 'Journal club')
+	await capture('timeline-not-cached')
 })
 
 test('empty and refused states', async ({ page, t, capture }) => {
@@ -159,27 +139,27 @@ test('empty and refused states', async ({ page, t, capture }) => {
 	await block.set({ createdAt: Date.now() })
 
 	await signInAs(page, student)
-	await page.getByRole('radio', { name: t('messaging:list.filters.whisper') }).click()
-	await expect(findText(page, t('messaging:empty.whisper.title'))).toBeVisible()
-	await capture('26-list-empty')
+	await selectRadio(page, t('messaging:list.filters.whisper'))
+	await waitForText(page, t('messaging:empty.whisper.title'))
+	await capture('whispers-empty')
 
 	await pressButton(page, t('messaging:newChat'))
-	await openRow(page, 'Ahn Yerin')
-	await expect(findText(page, t('messaging:timeline.empty'))).toBeVisible()
-	await capture('27-direct-empty')
+	await pressRow(page, 'Ahn Yerin')
+	await waitForText(page, t('messaging:timeline.empty'))
+	await capture('direct-empty')
 	await page.getByRole('textbox').fill('May I visit your clinic next week?')
-	await pressButton(page, t('send'))
-	await expect(page.getByRole('button', { name: t('messaging:message.resend') })).toBeVisible()
-	await capture('28-not-sent')
+	await pressButton(page, t('common:send'))
+	await expect(getButton(page, t('messaging:message.resend'))).toBeVisible()
+	await capture('not-sent')
 	await block.delete()
 
-	await pressButton(page, t('moreOptions'))
+	await pressButton(page, t('common:moreOptions'))
 	await pressButton(page, t('directory:block.block'))
-	await pressButton(page.getByRole('alertdialog'), t('directory:block.block'))
-	await expect(findText(page, t('messaging:composer.blockedTitle'))).toBeVisible()
-	await capture('29-blocked')
+	await confirmDialog(page, t('directory:block.block'))
+	await waitForText(page, t('messaging:composer.blockedTitle'))
+	await capture('blocked')
 	await pressButton(page, t('directory:block.unblock'))
-	await expect(findText(page, t('directory:block.unblocked'))).toBeVisible()
+	await waitForText(page, t('directory:block.unblocked'))
 })
 
 test('key changes and departures', async ({ page, t, capture }) => {
@@ -201,40 +181,36 @@ test('key changes and departures', async ({ page, t, capture }) => {
 	}
 
 	await storePeerMessage('For the previous phone')
-	await signInAs(page, member)
-	await pressButton(page, t('account:newDevice.confirm'))
-	await openRow(page, 'Morbidity review')
+	await signInOnNewDevice(page, member, t)
+	await pressRow(page, 'Morbidity review')
 	await peer.callApi('removeGroupMember', {
 		conversationId: group.conversation.id,
 		userId: member.id
 	})
-	await expect(findText(page, t('messaging:timeline.goneTitle'))).toBeVisible()
-	await capture('30-removed')
-	await pressButton(page, t('close'))
+	await waitForText(page, t('messaging:timeline.goneTitle'))
+	await capture('removed')
+	await pressButton(page, t('common:close'))
 
 	await storePeerMessage('Welcome back. The rota is at example.com/rota')
 	await (await storePeerMessage('Corrupted')).update({ ciphertext: 'AAAA' })
-	await openRow(page, peer.name)
-	for (const name of [
-		t('moreOptions'),
+	await pressRow(page, peer.name)
+	await pressButtons(page, [
+		t('common:moreOptions'),
 		t('messaging:safety.title'),
 		t('messaging:safety.markVerified'),
-		t('back')
+		t('common:back')
 	])
-		await pressButton(page, name)
 	await replaceDevice(peer)
-	await expect(
-		findText(page, t('messaging:timeline.keyChanged', { name: peer.name }))
-	).toBeVisible()
-	await capture('31-key-changed')
+	await waitForText(page, t('messaging:timeline.keyChanged', { name: peer.name }))
+	await capture('key-changed')
 	await page.getByRole('textbox').fill('New phone?')
-	await pressButton(page, t('send'))
-	await capture('32-confirm-key-change')
+	await pressButton(page, t('common:send'))
+	await capture('confirm-key-change')
 	await pressButton(page, t('messaging:safety.sendAnyway'))
 	await expect(page.getByRole('img', { name: t('messaging:status.sent') })).toBeVisible()
 
 	await context.firestore.doc(`profiles/${peer.id}`).delete()
 	await eraseMessagingData(context, peer.id)
 	await expect(page.getByRole('heading', { name: t('directory:deletedMember') })).toBeVisible()
-	await capture('33-deleted-member')
+	await capture('deleted-member')
 })

@@ -1,34 +1,30 @@
 import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { signInAs } from '@tests/e2e/support/app'
 
-import { expect, test } from './support/test'
+import { getRow, openTab, pressButton, pressButtons, pressRow } from './support/controls'
+import { test } from './support/test'
 
-test('credential and report review', async ({ page, t, capture }) => {
-	const getButton = name => page.getByRole('button', { name }).first()
+test('moderator tools', async ({ page, t, capture, states }) => {
+	const openQueue = name => pressRow(page, t(`moderation:overview.queues.${name}`))
 	await signInAs(page, SEED_ACCOUNTS.moderator)
-	await page.getByRole('tab', { name: t('account:tabs.more') }).click()
-	await getButton(t('account:moderatorTools')).click()
-	await expect(getButton(t('moderation:overview.queues.credentials'))).toBeVisible()
-	await capture('01-queues')
+	await openTab(page, t('account:tabs.more'))
+	await states.captureAll('queues', () => pressButton(page, t('account:moderatorTools')))
 
-	await getButton(t('moderation:overview.queues.credentials')).click()
-	await expect(getButton('Jang Taeho')).toBeVisible()
-	await capture('02-credentials')
-	await getButton('Jang Taeho').click()
-	await expect(getButton(t('credentials:review.reject'))).toBeVisible()
-	await capture('03-credential')
-	await getButton(t('credentials:review.reject')).click()
-	await capture('04-reject')
-	await getButton(t('common:close')).click()
-	await getButton(t('common:back')).click()
-	await getButton(t('common:back')).click()
+	await states.captureAll('credentials', () => openQueue('credentials'))
+	await states.captureAll('credential', () => pressRow(page, 'Jang Taeho'))
+	await pressButton(page, t('credentials:review.reject'))
+	await capture('rejection-sheet')
+	await pressButtons(page, [t('common:close'), t('common:back'), t('common:back')])
 
-	await getButton(t('moderation:overview.queues.reports')).click()
-	await expect(getButton(t('moderation:queue.hidden'))).toBeVisible()
-	await capture('05-reports')
-	await getButton(t('moderation:queue.hidden')).click()
-	await expect(getButton(t('moderation:review.dismiss'))).toBeVisible()
-	await capture('06-report')
-	await getButton(t('moderation:review.ban')).click()
-	await capture('07-ban')
+	await states.captureAll('reports', () => openQueue('reports'))
+	await states.captureAll('report', () => pressRow(page, t('moderation:queue.hidden')))
+	await getRow(page, t('moderation:review.resolveHint')).scrollIntoViewIfNeeded()
+	await capture('report-author')
+	await pressRow(page, t('moderation:review.ban'))
+	await capture('ban-sheet')
+	await pressButtons(page, [t('common:close'), t('common:back'), t('common:back')])
+
+	await states.captureAll('recruiter-requests', () => openQueue('recruiterRequests'))
+	await pressButton(page, t('jobs:requestQueue.decline'))
+	await capture('decline-sheet')
 })

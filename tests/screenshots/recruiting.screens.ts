@@ -2,93 +2,91 @@ import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { createDevServerContext } from '@dev/server-context'
 import { signInAs } from '@tests/e2e/support/app'
 import { createStaff, createVerifiedDoctor, signInAgain } from '@tests/support/accounts'
-import { createRecruiterRequest } from '@tests/support/jobs'
 
+import {
+	closeSheet,
+	getText,
+	getTextBox,
+	openTab,
+	pressButton,
+	pressButtons,
+	pressRow,
+	selectRadio,
+	toggleCheckbox,
+	waitForText
+} from './support/controls'
+import { signInOnNewDevice } from './support/sign-in'
 import { expect, test } from './support/test'
 
-function getButton(page, name) {
-	return page.getByRole('button', { name }).first()
-}
-
-test('the dashboard', async ({ page, t, capture }) => {
+test('the dashboard', async ({ page, t, capture, states }) => {
 	await signInAs(page, SEED_ACCOUNTS.recruiter)
-	await page.getByRole('tab', { name: t('account:tabs.jobs') }).click()
-	await capture('00-jobs-header')
-	await getButton(page, t('jobs:dashboard.title')).click()
-	await expect(getButton(page, 'Vascular surgery fellow')).toBeVisible()
-	await capture('01-dashboard')
-	await getButton(page, t('jobs:editor.newTitle')).click()
-	await capture('02-new-posting')
-	await getButton(page, t('common:back')).click()
+	await openTab(page, t('account:tabs.jobs'))
+	await states.captureContent('jobs-header')
+	await states.captureAll('dashboard', () => pressButton(page, t('jobs:dashboard.title')))
+	await pressButton(page, t('jobs:editor.newTitle'))
+	await capture('new-posting')
+	await pressButton(page, t('jobs:fields.deadline'))
+	await capture('deadline-sheet')
+	await closeSheet(page)
+	await pressButton(page, t('common:back'))
+	await states.captureAll('draft', () => pressRow(page, 'Vascular surgery fellow'))
+	await pressButton(page, t('common:back'))
 
-	await getButton(page, 'Trauma surgeon').click()
-	await expect(getButton(page, t('common:moreOptions'))).toBeVisible()
-	await capture('03-applicants')
-	await getButton(page, 'Ryu Siwoo').click()
-	await expect(getButton(page, t('jobs:review.changeStatus'))).toBeVisible()
-	await capture('04-applicant')
-	await getButton(page, t('jobs:review.changeStatus')).click()
-	await page.getByRole('radio', { name: t('jobs:applicationStatus.interview') }).click()
-	await capture('05-status-sheet')
-	await getButton(page, t('common:close')).click()
-	await getButton(page, t('common:back')).click()
+	await states.captureAll('applicants', () => pressRow(page, 'Trauma surgeon'))
+	await states.captureAll('applicant', () => pressRow(page, 'Ryu Siwoo'))
+	await pressButton(page, t('jobs:review.changeStatus'))
+	await selectRadio(page, t('jobs:applicationStatus.interview'))
+	await capture('status-sheet')
+	await closeSheet(page)
+	await pressButton(page, t('common:back'))
+	await selectRadio(page, t('jobs:applicationStatus.accepted'))
+	await waitForText(page, t('jobs:applicants.emptyStatusTitle'))
+	await capture('applicants-empty')
 
-	await getButton(page, t('common:moreOptions')).click()
-	await capture('06-posting-menu')
-	await getButton(page, t('jobs:applicants.copy')).click()
-	await getButton(page, t('jobs:editor.publish')).click()
-	await capture('07-copy-errors')
+	await pressButton(page, t('common:moreOptions'))
+	await capture('posting-options')
+	await pressButtons(page, [t('jobs:applicants.copy'), t('jobs:editor.publish')])
+	await page.getByRole('alert').scrollIntoViewIfNeeded()
+	await capture('copy-invalid')
 })
 
 test('staff', async ({ page, t, capture }) => {
-	const staff = await createStaff(createDevServerContext())
-	await staff.updateUser({ termsAcceptance: null })
+	const staff = await createStaff(createDevServerContext(), { termsAcceptance: null })
 	await signInAs(page, staff)
-	await page.getByRole('checkbox').click()
-	await capture('08-staff-terms')
-	await getButton(page, t('common:continue')).click()
-	await expect(page.getByText(t('jobs:dashboard.emptyTitle'))).toBeVisible()
-	await capture('08-staff-empty')
-	await page.getByRole('tab', { name: t('account:tabs.more') }).click()
-	await capture('08-staff-more')
-	await page.getByRole('tab', { name: t('account:tabs.postings') }).click()
+	await toggleCheckbox(page)
+	await capture('staff-terms')
+	await pressButton(page, t('common:continue'))
+	await waitForText(page, t('jobs:dashboard.emptyTitle'))
+	await capture('dashboard-empty')
+	await openTab(page, t('account:tabs.more'))
+	await capture('staff-more')
+	await openTab(page, t('account:tabs.postings'))
 	await staff.updateUser({ isRecruiter: false })
-	await expect(page.getByText(t('jobs:dashboard.revokedTitle'))).toBeVisible()
-	await capture('09-staff-revoked')
+	await waitForText(page, t('jobs:dashboard.revokedTitle'))
+	await capture('staff-revoked')
 })
 
-test('a request for rights', async ({ page, t, capture }) => {
+test('a request for rights', async ({ page, t, capture, states }) => {
 	const doctor = await createVerifiedDoctor(createDevServerContext(), { isModerator: true })
-	await doctor.callApi('declineRecruiterRequest', {
-		requestId: await createRecruiterRequest(doctor),
-		reason: t('jobs:requestQueue.presetReasons.unconfirmed')
-	})
-	await signInAs(page, doctor)
-	await page.getByRole('button', { name: t('account:newDevice.confirm') }).click()
-	await getButton(page, t('notifications:title')).click()
-	await getButton(page, t('notifications:kinds.recruiterDecision')).click()
-	await expect(page.getByText(t('jobs:request.declinedTitle'))).toBeVisible()
-	await capture('10-request-declined')
-	await getButton(page, t('jobs:request.submit')).click()
-	await expect(page.getByText(t('jobs:request.pendingTitle'))).toBeVisible()
-	await capture('11-request-pending')
+	await signInOnNewDevice(page, doctor, t)
+	await openTab(page, t('account:tabs.more'))
+	await states.captureAll('request', () => pressButton(page, t('settings:more.recruiterRequest')))
+	await getTextBox(page, t('jobs:request.note')).fill('Head of medicine')
+	await pressButton(page, t('jobs:request.submit'))
+	await waitForText(page, t('jobs:request.submitted'))
+	await expect(getText(page, t('jobs:request.submitted'))).toBeHidden()
+	await capture('request-pending')
 
 	const { callApi } = await signInAgain(doctor)
 	const { request } = await callApi('getOwnRecruiterRequest', {})
-	await callApi('approveRecruiterRequest', { requestId: request.id })
-	await expect(page.getByText(t('jobs:request.grantedTitle'))).toBeVisible()
-	await capture('12-request-granted')
-	await doctor.updateUser({ isRecruiter: false })
-	await expect(page.getByText(t('jobs:request.introTitle'))).toBeVisible()
-	await capture('13-request-form')
-
-	await getButton(page, t('common:back')).click()
-	await getButton(page, t('common:back')).click()
-	await page.getByRole('tab', { name: t('account:tabs.more') }).click()
-	await getButton(page, t('account:moderatorTools')).click()
-	await getButton(page, t('moderation:overview.queues.recruiterRequests')).click()
-	await expect(getButton(page, t('jobs:requestQueue.decline'))).toBeVisible()
-	await capture('14-queue')
-	await getButton(page, t('jobs:requestQueue.decline')).click()
-	await capture('15-queue-decline')
+	await callApi('declineRecruiterRequest', {
+		requestId: request.id,
+		reason: t('jobs:requestQueue.presetReasons.unconfirmed')
+	})
+	await waitForText(page, t('jobs:request.declinedTitle'))
+	await expect(getText(page, t('notifications:kinds.recruiterDecision'))).toBeHidden()
+	await capture('request-declined')
+	await doctor.updateUser({ isRecruiter: true, recruiterHospitalName: request.hospitalName })
+	await waitForText(page, t('jobs:request.grantedTitle'))
+	await capture('request-granted')
 })

@@ -3,8 +3,18 @@ import { SEED_ACCOUNTS } from '@dev/seed/seed-accounts'
 import { createDevServerContext } from '@dev/server-context'
 import { signInAs } from '@tests/e2e/support/app'
 import { chooseImage, confirmImage } from '@tests/e2e/support/image-picker'
-import { createPendingDoctor } from '@tests/support/accounts'
+import { createPendingDoctor, createVerifiedDoctor, storeBlock } from '@tests/support/accounts'
 
+import {
+	confirmDialog,
+	openTab,
+	pressButton,
+	pressButtons,
+	pressRow,
+	selectRadio,
+	waitForText
+} from './support/controls'
+import { signInOnNewDevice, signInToHome } from './support/sign-in'
 import { expect, test } from './support/test'
 
 function setFakePasscode(page, result) {
@@ -14,59 +24,80 @@ function setFakePasscode(page, result) {
 	)
 }
 
-test('more and settings', async ({ page, t, capture }) => {
-	const pressButton = key =>
-		page
-			.getByRole('button', { name: t(key) })
-			.last()
-			.click()
-	await signInAs(page, SEED_ACCOUNTS.surgeon)
-	await page.getByRole('tab', { name: t('account:tabs.more') }).click()
-	await expect(page.getByText(/Hanbit University Hospital/).last()).toBeVisible()
-	await capture('01-more')
-	await pressButton('account:signOut')
-	await capture('02-sign-out')
-	await pressButton('common:cancel')
+test('notifications, more and settings', async ({ page, t, capture, states }) => {
+	await signInToHome(page, SEED_ACCOUNTS.surgeon)
+	await pressRow(page, t('notifications:title'))
+	await states.captureContent('notifications')
+	await states.captureOffline('notifications')
+	await pressButton(page, t('common:back'))
 
-	await pressButton('settings:profile.title')
-	await capture('03-profile')
-	await pressButton('settings:profile.addPhoto')
+	// The More tab reads the profile too.
+	await states.captureAll('profile', async () => {
+		await openTab(page, t('account:tabs.more'))
+		await pressButton(page, t('settings:profile.title'))
+	})
+	await pressButton(page, t('settings:profile.addPhoto'))
 	await chooseImage(page)
-	await capture('03-profile-crop')
+	await capture('profile-crop')
 	await confirmImage(page)
-	await capture('03-profile-photo')
-	await pressButton('settings:profile.removePhoto')
-	await pressButton('common:back')
-	for (const section of ['notifications', 'appearance', 'about']) {
-		await pressButton(`settings:${section}.title`)
-		await capture(`04-${section}`)
-		await pressButton('common:back')
+	await capture('profile-photo')
+	await pressButton(page, t('settings:profile.removePhoto'))
+	await pressRow(page, t('settings:profile.newCredential'))
+	await capture('new-credential')
+	await pressButtons(page, [t('common:back'), t('common:back')])
+
+	await page.getByRole('heading', { name: SEED_ACCOUNTS.surgeon.name }).scrollIntoViewIfNeeded()
+	await capture('more')
+	await states.captureOffline('more')
+	await pressButton(page, t('account:signOut'))
+	await capture('sign-out-dialog')
+	await confirmDialog(page, t('common:cancel'))
+	await pressButton(page, t('settings:notifications.title'))
+	await capture('notification-settings')
+	await states.captureOffline('notification-settings')
+	for (const section of ['appearance', 'about']) {
+		await pressButtons(page, [t('common:back'), t(`settings:${section}.title`)])
+		await capture(section)
 	}
-	await pressButton('settings:blocked.title')
-	await expect(page.getByText(t('settings:blocked.emptyTitle'))).toBeVisible()
-	await capture('05-blocked-empty')
-	await pressButton('common:back')
 
 	await setFakePasscode(page, 'accept')
-	await pressButton('settings:privacy.title')
-	await capture('08-app-lock-offer')
-	await pressButton('settings:appLock.offerAccept')
+	await pressButtons(page, [t('common:back'), t('settings:privacy.title')])
+	await capture('app-lock-dialog')
+	await confirmDialog(page, t('settings:appLock.offerAccept'))
 	await expect(page.getByRole('switch')).toBeChecked()
-	await capture('09-privacy')
-	await pressButton('account:deleteAccount')
-	await capture('10-delete-account')
+	await capture('privacy')
+	await pressRow(page, t('account:deleteAccount'))
+	await capture('delete-account')
+	await states.captureOffline('delete-account')
 
 	await setFakePasscode(page, 'refuse')
 	await page.goto('/')
-	await expect(page.getByText(t('settings:appLock.locked'))).toBeVisible()
-	await capture('11-locked')
+	await waitForText(page, t('settings:appLock.locked'))
+	await capture('locked')
+})
+
+test('blocked members and authors', async ({ page, t, capture, states }) => {
+	const doctor = await createVerifiedDoctor(createDevServerContext())
+	await storeBlock(doctor, SEED_ACCOUNTS.recruiter)
+	for (const anonHandle of [1, 3])
+		await doctor.callApi('blockAnonymousAuthor', { postId: 'long-shift-recovery', anonHandle })
+	await signInOnNewDevice(page, doctor, t)
+	await openTab(page, t('account:tabs.more'))
+
+	await states.captureAll('blocked-members', () => pressButton(page, t('settings:blocked.title')))
+	await states.captureAll('blocked-authors', () =>
+		selectRadio(page, t('settings:blocked.anonymous'))
+	)
+	await pressRow(page, 'How do you recover')
+	await waitForText(page, t('community:comment.placeholders.blocked'))
+	await capture('blocked-post')
 })
 
 test('pending deletion', async ({ page, t, capture }) => {
 	const applicant = await createPendingDoctor(createDevServerContext())
 	await applicant.callApi('requestDeletion', { shouldEraseContent: false })
 	await signInAs(page, applicant)
-	await expect(page.getByText(t('deletion:pending.title'))).toBeVisible()
-	await expect(page.getByText(/\d{4}/)).toBeVisible()
-	await capture('12-deletion-pending')
+	await waitForText(page, t('deletion:pending.title'))
+	await waitForText(page, /\d{4}/)
+	await capture('deletion-pending')
 })
