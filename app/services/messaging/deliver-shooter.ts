@@ -1,4 +1,4 @@
-import { toApiError } from '@core/api/api-error'
+import { isConnectionError, toApiError } from '@core/api/api-error'
 import type { ApiRequest } from '@core/api/operations'
 import type { Profile } from '@core/directory/profile'
 import { getPairConversationId } from '@core/messaging/conversation'
@@ -27,6 +27,24 @@ async function sealCopy(
 	return { recipientId, keyVersion, ...sealEnvelope(identity, content, key) }
 }
 
+/** Resolves to those of `recipientIds` who got the message from an attempt whose response was lost. */
+async function listReachedIds(
+	{ session }: DeliveryScope,
+	{ id: messageId }: OutboxEntry,
+	recipientIds: string[]
+): Promise<string[]> {
+	const deliveries = await Promise.all(
+		recipientIds.map(userId => {
+			const conversationId = getPairConversationId(session.userId, userId)
+			// Any other error is the reason why no copy is stored.
+			return session.callApi('checkDelivery', { conversationId, messageId }).catch(error => {
+				if (isConnectionError(error)) throw error
+			})
+		})
+	)
+	return recipientIds.filter((_, index) => deliveries[index]?.isStored)
+}
+
 /** Resolves to the ids of the recipients who have the message. */
 async function sendCopies(
 	scope: DeliveryScope,
@@ -37,9 +55,15 @@ async function sendCopies(
 		recipientIds.map(userId => fetchProfile(scope.session, userId))
 	)
 	const recipients = profiles.filter(profile => profile !== null)
-	if (recipients.length === 0) return []
+	if (recipients.length === 0) return listReachedIds(scope, entry, recipientIds)
 
-	scope.contactKeys.assertTrustedKeys(toKeyVersions(recipients))
+	try {
+		scope.contactKeys.assertTrustedKeys(toKeyVersions(recipients))
+	} catch (error) {
+		const reachedIds = await listReachedIds(scope, entry, recipientIds)
+		if (reachedIds.length === 0) throw error
+		return reachedIds
+	}
 	const { deliveredIds } = await scope.session.callApi('sendShooter', {
 		batchId: entry.id,
 		imagePath: entry.upload?.path ?? null,

@@ -5,6 +5,7 @@ import { getPairConversationId } from '@core/messaging/conversation'
 import { openEnvelope } from '@core/messaging/envelope'
 
 import { loadMessageImage } from '@/services/messaging/message-image.service'
+import { fetchSafetyNumber } from '@/services/messaging/safety-number.service'
 import { sendMessage, sendShooter } from '@/services/messaging/send.service'
 
 import { replaceDevice, storeBlock } from '@tests/support/accounts'
@@ -186,6 +187,42 @@ describe('shooter', () => {
 			deliveredCount: 2,
 			unreachedIds: []
 		})
+	})
+
+	async function startVerifiedPair() {
+		const pair = await startPair()
+		const { messenger } = pair.sender
+		const { keyVersion } = await fetchSafetyNumber(messenger, pair.recipient.id)
+		messenger.contactKeys.setVerifiedKeyVersion(pair.recipient.id, keyVersion)
+		return pair
+	}
+
+	it('counts as sent when a verified key changes after its response was lost', async () => {
+		const { context, sender, recipient, conversationId } = await startVerifiedPair()
+		const { network } = sender.device
+		network.functions.loseResponses(/sendShooter/)
+		const batchId = await sendShooter(sender.messenger, [recipient.id], { text: 'Rounds at 7' })
+		await waitUntil(async () =>
+			expect(await listStoredMessages(context, conversationId)).toHaveLength(1)
+		)
+		network.setAirplaneMode(true)
+		await replaceDevice(recipient.account)
+
+		network.setAirplaneMode(false)
+		await sender.waitForEmptyOutbox()
+
+		expect(sender.messenger.shooterResults.getState()[batchId].deliveredCount).toBe(1)
+	})
+
+	it('is held back when a verified key changes before it is sent', async () => {
+		const { sender, recipient } = await startVerifiedPair()
+		sender.device.network.setAirplaneMode(true)
+		await sendShooter(sender.messenger, [recipient.id], { text: 'Rounds at 7' })
+		await replaceDevice(recipient.account)
+
+		sender.device.network.setAirplaneMode(false)
+
+		expect((await sender.waitForFailure()).failure.code).toBe('verified-key-changed')
 	})
 
 	it('keeps its order among direct messages that were queued offline', async () => {
