@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useLayoutEffect } from 'react'
-import { Keyboard } from 'react-native'
+import { BackHandler, Keyboard } from 'react-native'
 
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { useOverlayStore } from '@/store/overlay.store'
 
 /**
@@ -19,6 +20,8 @@ export function AppCover({ children }: { children: ReactElement }): null {
 	useEffect(() => {
 		Keyboard.dismiss()
 	}, [])
+
+	useAndroidBack(() => BackHandler.exitApp())
 
 	return null
 }

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { type ConfirmOptions, useOverlayStore } from '@/store/overlay.store'
 
 import { Appear } from './Appear'
@@ -22,13 +23,8 @@ export function ConfirmDialog({ options }: { options: ConfirmOptions }): ReactEl
 
 	useEffect(() => {
 		Keyboard.dismiss()
-		if (Platform.OS !== 'android') return
-		const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-			closeDialog(false)
-			return true
-		})
-		return () => subscription.remove()
-	}, [closeDialog])
+	}, [])
+	useAndroidBack(() => closeDialog(false))
 
 	return (
 		<Appear style={StyleSheet.absoluteFill}>

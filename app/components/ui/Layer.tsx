@@ -2,6 +2,7 @@ import { vars } from 'nativewind'
 import { type ReactElement, type ReactNode, createContext } from 'react'
 import { View } from 'react-native'
 
+import { cn } from '@core/design/cn'
 import { getThemeVariables } from '@core/design/theme-variables'
 
 import { useTheme } from '@/hooks/useTheme'
@@ -37,6 +38,8 @@ export function Layer({ id, children }: LayerProps): ReactElement {
 	const dialog = useOverlayStore(state => (isTopmost ? state.dialog : null))
 	const cover = useOverlayStore(state => (isTopmost ? state.cover : null))
 	const toast = useOverlayStore(state => (isTopmost ? state.toast : null))
+	// An exiting overlay is still drawn above the layer that has the cover.
+	const isCoveredElsewhere = useOverlayStore(state => !isTopmost && state.cover !== null)
 
 	return (
 		<LayerIdContext value={id}>
@@ -44,7 +47,7 @@ export function Layer({ id, children }: LayerProps): ReactElement {
 				<View
 					collapsable={false}
 					aria-hidden={dialog !== null || cover !== null}
-					className='flex-1'
+					className={cn('flex-1', isCoveredElsewhere && 'opacity-0')}
 				>
 					{children}
 				</View>

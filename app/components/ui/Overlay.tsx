@@ -7,10 +7,11 @@ import {
 	useId,
 	useState
 } from 'react'
-import { Keyboard, Modal, Platform } from 'react-native'
+import { BackHandler, Keyboard, Modal, Platform } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated'
 
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused'
 import { useOverlayStore } from '@/store/overlay.store'
 
 import { Layer, LayerIdContext } from './Layer'
@@ -33,18 +34,34 @@ export interface OverlayProps {
 /**
  * The app's only native modal. iOS presents one modal per parent, so an overlay waits until its earlier
  * siblings are dismissed. To show one above another, render it inside the other.
+ * It is hidden, without closing, while another screen has the focus.
  */
-export function Overlay({ isOpen, children, ...callbacks }: OverlayProps): ReactElement | null {
+export function Overlay({
+	isOpen,
+	onClose,
+	onClosed,
+	children
+}: OverlayProps): ReactElement | null {
+	// iOS would keep the modal above the pushed screen. Android would dismiss it without an event,
+	// and with it the cover, the dialog and the toast that its layer draws.
+	const isShown = useIsScreenFocused() && isOpen
 	// The last open content stays during the exit, when the caller has often cleared its data.
 	const [content, setContent] = useState<Pick<OverlayProps, 'children'> | null>(null)
-	if (isOpen && content?.children !== children) setContent({ children })
+	if (isShown && content?.children !== children) setContent({ children })
+
+	const isClosed = !isOpen && !content
+	const notifyClosed = useEffectEvent(() => onClosed?.())
+	useEffect(() => {
+		if (isClosed) return
+		return () => notifyClosed()
+	}, [isClosed])
 
 	if (!content) return null
 	return (
 		<OverlayModal
-			isOpen={isOpen}
+			isOpen={isShown}
+			onClose={onClose}
 			onDismissed={() => setContent(null)}
-			{...callbacks}
 			{...content}
 		/>
 	)
@@ -53,22 +70,21 @@ export function Overlay({ isOpen, children, ...callbacks }: OverlayProps): React
 function OverlayModal({
 	isOpen,
 	onClose,
-	onClosed,
 	onDismissed,
 	children
-}: OverlayProps & { onDismissed: () => void }): ReactElement {
+}: Omit<OverlayProps, 'onClosed'> & { onDismissed: () => void }): ReactElement {
 	const id = useId()
 	const parentId = useContext(LayerIdContext)
 	const { overlays, dialog, cover, upsertOverlay, removeOverlay, closeDialog } = useOverlayStore(
 		state => state
 	)
 	const isFirstSibling = overlays.find(overlay => overlay.parentId === parentId)?.id === id
+	const hasChildOverlay = overlays.some(overlay => overlay.parentId === id)
 	const progress = useSharedValue(0)
 	const [hasExited, setHasExited] = useState(false)
 	if (isOpen && hasExited) setHasExited(false)
 
 	const notifyDismissed = useEffectEvent(onDismissed)
-	const notifyClosed = useEffectEvent(() => onClosed?.())
 
 	useEffect(() => {
 		upsertOverlay({ id, parentId, isOpen })
@@ -76,10 +92,7 @@ function OverlayModal({
 
 	useEffect(() => {
 		Keyboard.dismiss()
-		return () => {
-			removeOverlay(id)
-			notifyClosed()
-		}
+		return () => removeOverlay(id)
 	}, [removeOverlay, id])
 
 	useEffect(() => {
@@ -88,9 +101,11 @@ function OverlayModal({
 			return
 		}
 		progress.set(withTiming(0, EXIT_TIMING))
+		// On iOS, dismissing a modal that presents another dismisses only that other one.
+		if (hasChildOverlay) return
 		const timer = setTimeout(() => setHasExited(true), EXIT_TIMING.duration)
 		return () => clearTimeout(timer)
-	}, [isOpen, isFirstSibling, progress])
+	}, [isOpen, isFirstSibling, hasChildOverlay, progress])
 
 	useEffect(() => {
 		if (!hasExited) return
@@ -99,8 +114,8 @@ function OverlayModal({
 	}, [hasExited])
 
 	function handleBackPress(): void {
-		if (cover) return
-		if (dialog) closeDialog(false)
+		if (cover) BackHandler.exitApp()
+		else if (dialog) closeDialog(false)
 		else onClose()
 	}
 
