@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import Flag from 'lucide-react-native/icons/flag'
 import { useState } from 'react'
-import { Modal } from 'react-native'
+import { Modal, Platform, ScrollView, TextInput } from 'react-native'
 
 import { useToast } from '@/hooks/useToast'
 
@@ -95,6 +95,22 @@ it('hides an open sheet behind the app cover', async () => {
 
 	expect(screen.queryByText('Note')).toBeNull()
 	expect(screen.getByText('Locked')).toBeOnTheScreen()
+})
+
+it('scrolls to the focused input when the iOS keyboard shrinks the sheet', async () => {
+	await renderUi(<Sheet isOpen title='Note' />)
+	await screen.findByText('Note')
+	const scrollView = screen.UNSAFE_getByType(ScrollView)
+	scrollView.instance.getNativeScrollRef.mockReturnValueOnce({})
+	jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+		measureLayout: (_container, onMeasured) => onMeasured(20, 300, 350, 128)
+	})
+	const platform = jest.replaceProperty(Platform, 'OS', 'ios')
+
+	fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 260 } } })
+	platform.restore()
+
+	expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ y: 200 })
 })
 
 describe('a searchable picker', () => {

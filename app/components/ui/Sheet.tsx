@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
 	type SharedValue,
@@ -16,6 +16,7 @@ import { cn } from '@core/design/cn'
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
 
 import { IconButton } from './IconButton'
+import { InputScrollView } from './InputScrollView'
 import { KeyboardSpacer } from './KeyboardSpacer'
 import { Overlay, type OverlayProps } from './Overlay'
 import { Text } from './Text'
@@ -148,14 +149,14 @@ function SheetPanel({
 						</View>
 					</GestureDetector>
 					{!!header && <View className='px-5 pb-2'>{header}</View>}
-					<ScrollView
+					<InputScrollView
 						className={growClass}
 						alwaysBounceVertical={false}
 						keyboardShouldPersistTaps='handled'
 						contentContainerClassName={cn('gap-3 px-5 pb-4', className)}
 					>
 						{children}
-					</ScrollView>
+					</InputScrollView>
 					{!!footer && (
 						<View className='gap-2 border-t border-border px-5 py-3'>{footer}</View>
 					)}
