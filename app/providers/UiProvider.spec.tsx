@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Appearance } from 'react-native'
 
 import { Button } from '@/components/ui'
 import { useAppearanceStore } from '@/store/appearance.store'
@@ -24,6 +25,19 @@ it('keeps the chosen language after a restart', async () => {
 	await renderUi(<LanguageButton />, { storage })
 
 	expect(screen.getByText('저장')).toBeOnTheScreen()
+})
+
+it('applies the chosen theme to native controls', async () => {
+	function ThemeButton() {
+		const setTheme = useAppearanceStore(state => state.setTheme)
+		return <Button label='Dark' onPress={() => setTheme('dark')} />
+	}
+	const setColorScheme = jest.spyOn(Appearance, 'setColorScheme')
+	await renderUi(<ThemeButton />)
+
+	await pressButton('Dark')
+
+	expect(setColorScheme).toHaveBeenLastCalledWith('dark')
 })
 
 it('mounts the app again when the user retries after a render error', async () => {
