@@ -15,7 +15,10 @@ interface CodeInputProps {
 	onChange(code: string): void
 }
 
-/** One transparent input lies over the boxes, so that paste and autofill work as in any field. */
+/**
+ * One transparent input lies over the boxes, so that paste and autofill work as in any field.
+ * It does not set `caretHidden`, which on Android also removes the Paste menu.
+ */
 export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps): ReactElement {
 	const [isFocused, setIsFocused] = useState(false)
 
@@ -55,7 +58,6 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
 				autoFocus
-				caretHidden
 				inputMode='numeric'
 				autoComplete='one-time-code'
 				// iOS ignores touches on a view whose opacity is 0.01 or less.
