@@ -1,7 +1,7 @@
 import { cva } from 'class-variance-authority'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { AccessibilityInfo, View } from 'react-native'
 
 import { cn } from '@core/design/cn'
 
@@ -33,9 +33,14 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+	// iOS has no live regions.
+	useEffect(() => {
+		if (message) AccessibilityInfo.announceForAccessibility(message)
+	}, [message])
+
 	if (!message) return null
 	return (
-		<Text role='alert' accessibilityLiveRegion='polite' variant='caption' tone='danger'>
+		<Text role='alert' variant='caption' tone='danger'>
 			{message}
 		</Text>
 	)

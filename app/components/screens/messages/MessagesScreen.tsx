@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
 import { type ReactElement, useState } from 'react'
@@ -10,6 +11,7 @@ import { useConversationFlagActions } from '@/components/messaging/useConversati
 import { NotificationBell } from '@/components/notifications/NotificationBell'
 import { ActionSheet, Button, IconButton, SearchField } from '@/components/ui'
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle'
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { type SheetVisibility, useSheetSubject } from '@/hooks/useSheetSubject'
 import { useToday } from '@/hooks/useToday'
 
@@ -27,6 +29,8 @@ export function MessagesScreen(): ReactElement {
 	const query = useConversationListQuery(isSearching ? 'all' : filter, searchText ?? '')
 	const { subject, openSheet, sheetProps } = useSheetSubject<Conversation>()
 	const today = useToday()
+	const isFocused = useIsFocused()
+	useAndroidBack(() => setSearchText(null), isSearching && isFocused)
 	const scanButton = query.scanOlderConversations && (
 		<Button
 			variant='ghost'

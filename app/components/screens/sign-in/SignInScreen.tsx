@@ -7,6 +7,7 @@ import type { SentCode } from '@core/account/send-sign-in-code'
 
 import { FormBody, Screen } from '@/components/layout'
 import { Icon, LogoMark, Text, Wordmark } from '@/components/ui'
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 
 import { CodeForm } from './CodeForm'
 import { EmailForm } from './EmailForm'
@@ -15,6 +16,7 @@ export function SignInScreen(): ReactElement {
 	const { t } = useTranslation('account')
 	const [sentCode, setSentCode] = useState<SentCode | null>(null)
 	const [isEditingEmail, setIsEditingEmail] = useState(true)
+	useAndroidBack(() => setIsEditingEmail(true), !isEditingEmail)
 
 	function handleCodeSent(nextSentCode: SentCode): void {
 		setSentCode(nextSentCode)
