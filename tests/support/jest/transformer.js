@@ -59,6 +59,8 @@ module.exports = {
 					transform: {
 						// Hoists `jest.mock` calls above the imports.
 						hidden: { jest: true },
+						// As in Babel's preset, a field that has only a type defines no property.
+						useDefineForClassFields: false,
 						react: { runtime: 'automatic' },
 						optimizer: {
 							simplify: false,
