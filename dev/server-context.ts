@@ -1,4 +1,4 @@
-import { getApps, initializeApp } from 'firebase-admin/app'
+import { type App, getApps, initializeApp } from 'firebase-admin/app'
 import { getAuth } from 'firebase-admin/auth'
 import { getFirestore } from 'firebase-admin/firestore'
 
@@ -7,6 +7,7 @@ import { createFirestorePushSender } from '@functions/notifications/firestore-pu
 import type { ServerContext } from '@functions/platform/context'
 import { createSmtpMailer } from '@functions/platform/smtp-mailer'
 
+import { retryClosedTransactions } from './backend/emulator-transactions'
 import { getEmulatorEnvironment } from './emulator-environment'
 import { createLocalMediaStore } from './media/local-media-store'
 import { getPublicHost } from './network-host'
@@ -17,11 +18,16 @@ import { getMediaDirectory } from './runtime-directory'
 
 const DEV_HASH_SECRET = 'wardroom-dev-hash-secret-for-emulators-only'
 
+function createAdminApp(projectId: string): App {
+	const app = initializeApp({ projectId }, projectId)
+	retryClosedTransactions(getFirestore(app))
+	return app
+}
+
 /** Another `demo-*` `projectId` is an empty Firestore database on which no trigger runs. */
 export function createDevServerContext({ projectId = DEV_PROJECT_ID } = {}): ServerContext {
 	Object.assign(process.env, getEmulatorEnvironment())
-	const app =
-		getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId)
+	const app = getApps().find(({ name }) => name === projectId) ?? createAdminApp(projectId)
 	const firestore = getFirestore(app)
 	const ports = getPorts()
 

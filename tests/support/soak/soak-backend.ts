@@ -1,4 +1,4 @@
-import { type Firestore, GrpcStatus } from 'firebase-admin/firestore'
+import type { Firestore } from 'firebase-admin/firestore'
 import { once } from 'node:events'
 import { type IncomingMessage, createServer } from 'node:http'
 import { json as readJson } from 'node:stream/consumers'
@@ -22,19 +22,11 @@ const MAX_TRANSACTION_ATTEMPT_COUNT = 12
 
 export type SoakBackend = Awaited<ReturnType<typeof startSoakBackend>>
 
-/** After a lock timeout the emulator fails a transaction's other reads with an error that the SDK does not retry. */
-function retryClosedTransactions(firestore: Firestore) {
+/** The soak's transactions contend for the emulator's locks, which time out. */
+function raiseTransactionAttemptLimit(firestore: Firestore) {
 	const runTransaction = firestore.runTransaction.bind(firestore)
 	firestore.runTransaction = runAttempt =>
-		runTransaction(
-			transaction =>
-				runAttempt(transaction).catch(error => {
-					if (error.message.includes('Transaction is invalid or closed'))
-						error.code = GrpcStatus.ABORTED
-					throw error
-				}),
-			{ maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT }
-		)
+		runTransaction(runAttempt, { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT })
 }
 
 function decodeToken({ headers: { authorization } }: IncomingMessage) {
@@ -90,7 +82,7 @@ export async function startSoakBackend() {
 		auth: createSharedServerContext().auth,
 		pushSender: { send: () => Promise.resolve() }
 	}
-	retryClosedTransactions(context.firestore)
+	raiseTransactionAttemptLimit(context.firestore)
 	const awaitedMessagePaths = new Set<string>()
 	let isRunning = true
 
