@@ -32,18 +32,19 @@ function runJest(services: ServiceGroup, flags: string[]): Promise<void> {
 	return runProcess(services, ['jest', ...runnerArguments, '--verbose', ...flags])
 }
 
+/** Leaves the backend running. */
+async function runJestParts(services: ServiceGroup): Promise<void> {
+	await Promise.all([startBackend(services), isSelected('unit') && runJest(services, UNIT_FLAGS)])
+	if (isSelected('emulator')) await runJest(services, EMULATOR_FLAGS)
+}
+
 runWithServices(async services => {
 	if (!PARTS.some(isSelected)) {
 		throw new Error(`The test part is "${requestedPart}"; expected one of ${PARTS.join(', ')}`)
 	}
 	if (requestedPart === 'unit') return runJest(services, UNIT_FLAGS)
 
-	await Promise.all([
-		startBackend(services),
-		isSelected('unit') && runJest(services, UNIT_FLAGS),
-		isSelected('e2e') && serveFrontends(services)
-	])
-	if (isSelected('emulator')) await runJest(services, EMULATOR_FLAGS)
+	await Promise.all([runJestParts(services), isSelected('e2e') && serveFrontends(services)])
 	if (isSelected('e2e')) {
 		await resetToSeed()
 		await runProcess(services, ['playwright', 'test', ...runnerArguments])

@@ -1,11 +1,12 @@
 import { runProcess, startProcess } from '../runner/child-process'
 import type { ServiceGroup } from '../runner/service-group'
-import { VITE_STDIO, serveProjectBuild } from './static-server'
+import { serveProjectBuild } from './static-server'
 
 const VITE_FLAGS = ['--config=dev/console/vite.config.ts', '--logLevel=error']
 
 export function startConsole(services: ServiceGroup): void {
-	startProcess(services, ['vite', ...VITE_FLAGS], { stdio: VITE_STDIO })
+	// Vite exits when its standard input ends, so it gets a pipe that stays open.
+	startProcess(services, ['vite', ...VITE_FLAGS], { stdio: ['pipe', 'ignore', 'inherit'] })
 }
 
 export async function serveConsoleBuild(services: ServiceGroup): Promise<void> {

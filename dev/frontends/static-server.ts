@@ -1,13 +1,11 @@
-import type { StdioOptions } from 'node:child_process'
+import express from 'express'
+import path from 'node:path'
 
-import { LOOPBACK_HOST, type PortName, getLoopbackUrl, getPorts } from '../ports'
-import { startProcess } from '../runner/child-process'
+import { REPOSITORY_ROOT } from '../../scripts/repository-root'
+import { LOOPBACK_HOST, type PortName, getPorts } from '../ports'
+import { startHttpServer } from '../runner/http-server'
 import { requireFreePorts } from '../runner/prerequisites'
 import type { ServiceGroup } from '../runner/service-group'
-import { waitUntilServing } from '../runner/wait-until-serving'
-
-/** Vite exits when its standard input ends, so it gets a pipe that stays open. */
-export const VITE_STDIO: StdioOptions = ['pipe', 'ignore', 'inherit']
 
 /** Serves the project's dist/ as a single-page app: an unknown path gets index.html. */
 export async function serveProjectBuild(
@@ -16,16 +14,10 @@ export async function serveProjectBuild(
 	portName: PortName
 ): Promise<void> {
 	await requireFreePorts([portName])
-	startProcess(
-		services,
-		[
-			'vite',
-			'preview',
-			projectDirectory,
-			`--host=${LOOPBACK_HOST}`,
-			`--port=${getPorts()[portName]}`
-		],
-		{ stdio: VITE_STDIO }
-	)
-	await waitUntilServing(getLoopbackUrl(portName))
+	const root = path.resolve(REPOSITORY_ROOT, projectDirectory, 'dist')
+	// `vite preview` would compress the whole bundle again for each page.
+	const server = express()
+		.use(express.static(root))
+		.use((_, response) => response.sendFile('index.html', { root }))
+	services.add(await startHttpServer(server, { host: LOOPBACK_HOST, port: getPorts()[portName] }))
 }

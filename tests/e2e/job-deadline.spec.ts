@@ -6,6 +6,7 @@ import { createStaff } from '@tests/support/accounts'
 import { createJobPosting } from '@tests/support/jobs'
 
 import { openApp } from './support/app'
+import { clickButton } from './support/console'
 import { expect, test } from './support/test'
 
 const LAST_SECOND = '2027-03-01T14:59:59Z'
@@ -26,9 +27,10 @@ for (const timezoneId of ['Asia/Seoul', 'UTC', 'America/Los_Angeles']) {
 		await page.clock.setFixedTime(LAST_SECOND)
 
 		await page.getByRole('tab', { name: 'Calendar' }).click()
-		await expect(
-			page.getByRole('button', { name: /^1 March 2027,.*Job deadline/ })
-		).toBeVisible()
+		await clickButton(page, /^1 March 2027,.*Job deadline/)
+		await clickButton(page, new RegExp(`${posting.title}, Job deadline, Closes 23:59`))
+		await expect(page.getByText(posting.body)).toBeVisible()
+		await clickButton(page, 'Back')
 
 		await page.getByRole('tab', { name: 'Jobs' }).click()
 		await page

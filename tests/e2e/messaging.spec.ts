@@ -16,6 +16,9 @@ import { expect, test } from './support/test'
 
 const { pediatrician, radiologist } = SEED_ACCOUNTS
 
+// This file also covers the animations of sheets and overlays.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } })
+
 function findText(page, text) {
 	return page.getByText(text, { exact: true }).filter({ visible: true })
 }
