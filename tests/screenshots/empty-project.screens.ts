@@ -17,12 +17,12 @@ import { restoreSeed } from './support/empty-project'
 import { signInOnNewDevice } from './support/sign-in'
 import { consoleTest, test } from './support/test'
 
-test.beforeAll(clearEmulators)
+test.beforeAll(() => clearEmulators())
 test.afterAll(restoreSeed)
 
 test('the app without content', async ({ page, t, states }) => {
-	async function captureRoute(name: string, rowText: string | RegExp) {
-		await pressButton(page, rowText)
+	async function captureRoute(name: string, buttonName: string | RegExp) {
+		await pressButton(page, buttonName)
 		await states.captureContent(name)
 		await pressButton(page, t('common:back'))
 	}

@@ -1,4 +1,4 @@
-import { type Page, mergeTests } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import type { TFunction } from 'i18next'
 import path from 'node:path'
 
@@ -9,7 +9,6 @@ import { createConsoleTranslator, openConsole } from '@tests/e2e/support/console
 import { test as e2eTest, expect } from '@tests/e2e/support/test'
 
 import { REPOSITORY_ROOT } from '../../../scripts/repository-root'
-import { listenerCleanupTest } from './listener-cleanup'
 import { createStateCaptures } from './state-captures'
 import { applyDarkVariant } from './variants'
 
@@ -28,8 +27,7 @@ interface ScreenshotFixtures {
 
 export { expect }
 
-// Fixtures end in reverse order, and listeners may be removed only after their pages have closed.
-export const test = mergeTests(listenerCleanupTest, e2eTest).extend<ScreenshotFixtures>({
+export const test = e2eTest.extend<ScreenshotFixtures>({
 	language: ({ locale }, use) => use(locale === 'ko-KR' ? 'ko' : 'en'),
 	t: ({ language }, use) => use(createI18n(language).t),
 	capture: ({ page: defaultPage, language }, use, testInfo) => {
