@@ -64,7 +64,6 @@ module.exports = {
 	testSequencer: `${SETUP_DIRECTORY}/sequencer.js`,
 	// The parent process mostly waits, so no core is reserved for it.
 	maxWorkers: '100%',
-	workerIdleMemoryLimit: '1GB',
 	projects: [
 		defineNodeProject('unit', ['admin', 'app', 'core', 'dev', 'functions', 'scripts']),
 		definePhoneProject('components', ['app'], iosPreset),

@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os'
 
 import { resetToSeed } from '../backend/reset-to-seed'
 import { startBackend } from '../backend/start-backend'
+import { warmUpFunctions } from '../backend/warm-up-functions'
 import { serveFrontends } from '../frontends/serve-frontends'
 import { checkIndexCoverage } from '../indexes/check-index-coverage'
 import { runProcess } from '../runner/child-process'
@@ -12,6 +13,7 @@ const UNIT_FLAGS = ['--selectProjects', 'unit', 'components', 'components-androi
 const EMULATOR_FLAGS = [
 	// These tests often wait for the emulators, so one worker for each core leaves the cores idle.
 	`--maxWorkers=${availableParallelism() + 2}`,
+	'--workerIdleMemoryLimit=1GB',
 	'--selectProjects',
 	'server',
 	'acceptance'
@@ -34,7 +36,10 @@ function runJest(services: ServiceGroup, flags: string[]): Promise<void> {
 
 /** Leaves the backend running. */
 async function runJestParts(services: ServiceGroup): Promise<void> {
-	await Promise.all([startBackend(services), isSelected('unit') && runJest(services, UNIT_FLAGS)])
+	await Promise.all([
+		startBackend(services).then(warmUpFunctions),
+		isSelected('unit') && runJest(services, UNIT_FLAGS)
+	])
 	if (isSelected('emulator')) await runJest(services, EMULATOR_FLAGS)
 }
 
