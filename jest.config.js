@@ -64,6 +64,8 @@ module.exports = {
 	testSequencer: `${SETUP_DIRECTORY}/sequencer.js`,
 	// The parent process mostly waits, so no core is reserved for it.
 	maxWorkers: '100%',
+	// With a limit even a single file runs in a worker, which Jest stops if it does not exit.
+	workerIdleMemoryLimit: '1GB',
 	projects: [
 		defineNodeProject('unit', ['admin', 'app', 'core', 'dev', 'functions', 'scripts']),
 		definePhoneProject('components', ['app'], iosPreset),

@@ -13,7 +13,6 @@ const UNIT_FLAGS = ['--selectProjects', 'unit', 'components', 'components-androi
 const EMULATOR_FLAGS = [
 	// These tests often wait for the emulators, so one worker for each core leaves the cores idle.
 	`--maxWorkers=${availableParallelism() + 2}`,
-	'--workerIdleMemoryLimit=1GB',
 	'--selectProjects',
 	'server',
 	'acceptance'
