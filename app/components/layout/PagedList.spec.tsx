@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { create } from 'zustand'
 
 import { ApiError } from '@core/api/api-error'
 
@@ -8,7 +9,7 @@ import { renderUi } from '@tests/support/render-ui'
 
 import { PagedList } from './PagedList'
 
-function renderList(queryState, options) {
+function TitleList(queryState) {
 	const query = {
 		items: [],
 		isLoading: false,
@@ -19,15 +20,18 @@ function renderList(queryState, options) {
 		refresh: jest.fn(),
 		...queryState
 	}
-	return renderUi(
+	return (
 		<PagedList
 			query={query}
 			keyExtractor={title => title}
 			renderItem={title => <Text>{title}</Text>}
 			empty={<Text>No posts yet</Text>}
-		/>,
-		options
+		/>
 	)
+}
+
+function renderList(queryState, options) {
+	return renderUi(<TitleList {...queryState} />, options)
 }
 
 it('shows cached items under the Offline banner', async () => {
@@ -50,4 +54,17 @@ it('requests the next page when the first has no items', async () => {
 	await renderList({ loadMore })
 
 	await waitFor(() => expect(loadMore).toHaveBeenCalledTimes(1))
+})
+
+it('ignores the late layout event of a removed row', async () => {
+	const useQueryState = create(() => ({ items: ['Sepsis checklist', 'Night duty'] }))
+	const ChangingList = () => <TitleList {...useQueryState()} />
+	await renderUi(<ChangingList />)
+	let cell = await screen.findByText('Night duty')
+	while (!cell.props.onLayout) cell = cell.parent
+	const { onLayout } = cell.props
+
+	act(() => useQueryState.setState({ items: ['Sepsis checklist'] }))
+
+	expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow()
 })

@@ -8,6 +8,7 @@ import type { PagedQuery } from '@core/hooks/usePagedQuery'
 import { CardsSkeleton, ErrorState, OfflineBanner, RowsSkeleton, Spinner } from '@/components/ui'
 import { useIsOffline } from '@/hooks/useIsOffline'
 
+import { ListCell } from './ListCell'
 import { RetryNotice } from './RetryNotice'
 import { useBodyBottomInset } from './useBodyBottomInset'
 import { useRefreshControl } from './useRefreshControl'
@@ -113,6 +114,7 @@ export function PagedList<Item>({
 				}}
 				onEndReachedThreshold={0.5}
 				refreshControl={refreshControl}
+				CellRendererComponent={ListCell}
 				maintainVisibleContentPosition={SCROLL_ANCHORING}
 				keyboardShouldPersistTaps='handled'
 				onScrollBeginDrag={() => Keyboard.dismiss()}
