@@ -1,4 +1,5 @@
-import { isConnectionError, toApiError } from '@core/api/api-error'
+import { toApiError } from '@core/api/api-error'
+import type { ApiErrorCode } from '@core/api/error-codes'
 import type { ApiRequest } from '@core/api/operations'
 import type { Profile } from '@core/directory/profile'
 import { getPairConversationId } from '@core/messaging/conversation'
@@ -12,6 +13,9 @@ import type { DeliveryScope } from './messenger'
 import type { OutboxEntry } from './outbox-entry'
 
 type ShooterCopy = ApiRequest<'sendShooter'>['copies'][number]
+
+/** The refusals that `checkDelivery` gives only after it has found no stored copy. */
+const UNREACHED_ERROR_CODES: ApiErrorCode[] = ['not-found', 'recipient-unavailable']
 
 async function sealCopy(
 	{ keyring, session }: DeliveryScope,
@@ -36,9 +40,8 @@ async function listReachedIds(
 	const deliveries = await Promise.all(
 		recipientIds.map(userId => {
 			const conversationId = getPairConversationId(session.userId, userId)
-			// Any other error is the reason why no copy is stored.
 			return session.callApi('checkDelivery', { conversationId, messageId }).catch(error => {
-				if (isConnectionError(error)) throw error
+				if (!UNREACHED_ERROR_CODES.includes(toApiError(error).code)) throw error
 			})
 		})
 	)

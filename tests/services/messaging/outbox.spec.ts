@@ -1,3 +1,4 @@
+import { ApiError } from '@core/api/api-error'
 import { deriveSharedKey } from '@core/crypto/shared-key'
 import { getUserBlockPath } from '@core/directory/user-block'
 import { LIMITS } from '@core/limits'
@@ -197,7 +198,8 @@ describe('shooter', () => {
 		return pair
 	}
 
-	it('counts as sent when a verified key changes after its response was lost', async () => {
+	/** Leaves the sender offline, with a delivered shooter still in the outbox. */
+	async function changeVerifiedKeyAfterLostResponse() {
 		const { context, sender, recipient, conversationId } = await startVerifiedPair()
 		const { network } = sender.device
 		network.functions.loseResponses(/sendShooter/)
@@ -207,11 +209,27 @@ describe('shooter', () => {
 		)
 		network.setAirplaneMode(true)
 		await replaceDevice(recipient.account)
+		return { sender, batchId }
+	}
 
-		network.setAirplaneMode(false)
+	it('counts as sent when a verified key changes after its response was lost', async () => {
+		const { sender, batchId } = await changeVerifiedKeyAfterLostResponse()
+
+		sender.device.network.setAirplaneMode(false)
 		await sender.waitForEmptyOutbox()
 
 		expect(sender.messenger.shooterResults.getState()[batchId].deliveredCount).toBe(1)
+	})
+
+	it('does not take a server error in the delivery check for an absent copy', async () => {
+		const { sender } = await changeVerifiedKeyAfterLostResponse()
+		jest.spyOn(sender.messenger.session, 'callApi').mockRejectedValue(
+			new ApiError('internal', 'The handler failed')
+		)
+
+		sender.device.network.setAirplaneMode(false)
+
+		expect((await sender.waitForFailure()).failure.code).toBe('internal')
 	})
 
 	it('is held back when a verified key changes before it is sent', async () => {
