@@ -3,7 +3,11 @@ import { createId } from '@core/id'
 
 import { startPostQueue } from '@/services/community/post-queue'
 import { readPostUpload, stagePostUpload } from '@/services/community/post-upload'
-import { discardUnusedUploads, getPostDraftKey } from '@/services/community/unsent-posts'
+import {
+	QUEUED_KEY_PREFIX,
+	discardUnusedUploads,
+	getPostDraftKey
+} from '@/services/community/unsent-posts'
 
 import { createVerifiedDoctor } from '@tests/support/accounts'
 import { FIELD_BOARD_ID } from '@tests/support/community'
@@ -152,6 +156,38 @@ describe('a discarded post whose response was lost', () => {
 
 		await device.restart()
 		device.network.setAirplaneMode(false)
+		startPostQueue(await openDeviceSession(device), async () => {})
+
+		await waitUntil(async () => expect(await listPublishedPosts()).toEqual([]))
+	})
+
+	it('is deleted at the next sign-in, when the user signed out offline', async () => {
+		device.network.setAirplaneMode(true)
+		await queue.discardPost(post)
+		await session.signOut()
+
+		await device.restart()
+		device.network.setAirplaneMode(false)
+		await device.signIn(author)
+		startPostQueue(await openDeviceSession(device), async () => {})
+
+		await waitUntil(async () => expect(await listPublishedPosts()).toEqual([]))
+	})
+
+	it('is not named by an unencrypted storage key', async () => {
+		device.network.setAirplaneMode(true)
+
+		await queue.discardPost(post)
+
+		expect((await device.dependencies.keyValueStore.getAllKeys()).join()).not.toContain(post.id)
+	})
+
+	it('is deleted when its retraction is in the session storage', async () => {
+		await session.storage.removeValue(QUEUED_KEY_PREFIX + post.id)
+		await session.storage.writeValue(`postRetraction:${post.id}`, true)
+
+		await device.restart()
+		device.network.functions.restoreConnections()
 		startPostQueue(await openDeviceSession(device), async () => {})
 
 		await waitUntil(async () => expect(await listPublishedPosts()).toEqual([]))

@@ -4,7 +4,7 @@ import { type ApiError, toApiError } from '@core/api/api-error'
 
 import { retryWithBackoff } from '../connection/retry-with-backoff'
 import type { Session } from '../session/session'
-import { listRetractedPostIds, saveRetraction, sendRetraction } from './post-retraction'
+import { type Retraction, listRetractions, saveRetraction, sendRetraction } from './post-retraction'
 import { uploadPostImages } from './post.service'
 import {
 	QUEUED_KEY_PREFIX,
@@ -102,18 +102,19 @@ export function startPostQueue(session: Session, onSettled: () => Promise<unknow
 		)
 	}
 
-	function startRetraction(postId: string): void {
-		sendRetraction(session, postId).then(onSettled, error => {
-			if (!session.signal.aborted) console.warn(`Retracting postId=${postId} failed`, error)
+	function startRetraction(retraction: Retraction): void {
+		sendRetraction(session, retraction).then(onSettled, error => {
+			if (!session.signal.aborted)
+				console.warn(`Retracting postId=${retraction.postId} failed`, error)
 		})
 	}
 
 	async function restorePosts(): Promise<void> {
-		const [posts, retractedIds] = await Promise.all([
+		const [posts, retractions] = await Promise.all([
 			readUnsentPosts<QueuedPost>(session, QUEUED_KEY_PREFIX),
-			listRetractedPostIds(session)
+			listRetractions(session)
 		])
-		retractedIds.forEach(startRetraction)
+		retractions.forEach(startRetraction)
 		posts.forEach(showPost)
 		posts.filter(post => post.status !== 'failed').forEach(startDelivery)
 	}
@@ -126,8 +127,7 @@ export function startPostQueue(session: Session, onSettled: () => Promise<unknow
 	return {
 		store,
 		async discardPost(post) {
-			await saveRetraction(session, post.id)
-			startRetraction(post.id)
+			startRetraction(await saveRetraction(session, post.id))
 			await dequeuePost(post)
 		},
 		async enqueuePost(outgoingPost) {
