@@ -46,9 +46,15 @@ export async function createTestDevice(
 	let controller: AbortController
 	let pendingEncryptionCount = 0
 
-	function encryptBytes(plaintext: Uint8Array, key: Uint8Array) {
-		pendingEncryptionCount++
-		return webCryptoCipher.encryptBytes(plaintext, key).finally(() => pendingEncryptionCount--)
+	async function importKey(keyBytes: Uint8Array) {
+		const cipherKey = await webCryptoCipher.importKey(keyBytes)
+		return {
+			...cipherKey,
+			encryptBytes(plaintext: Uint8Array) {
+				pendingEncryptionCount++
+				return cipherKey.encryptBytes(plaintext).finally(() => pendingEncryptionCount--)
+			}
+		}
 	}
 
 	function startProcess() {
@@ -64,7 +70,7 @@ export async function createTestDevice(
 			signal: controller.signal,
 			dependencies: {
 				...createFakeDependencies(firebase, storage, network.monitor),
-				cipher: { ...webCryptoCipher, encryptBytes }
+				cipher: { ...webCryptoCipher, importKey }
 			}
 		}
 	}

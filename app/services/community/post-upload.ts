@@ -25,7 +25,8 @@ export async function stagePostUpload(
 ): Promise<PostUpload> {
 	const key = nacl.randomBytes(CIPHER_KEY_BYTE_LENGTH)
 	const upload = { uploadId: image.id, key: fromByteArray(key) }
-	const file = await cipher.encryptBytes(getImageBytes(image), key)
+	const cipherKey = await cipher.importKey(key)
+	const file = await cipherKey.encryptBytes(getImageBytes(image))
 	await fileStore.writeFile(getFileName(upload), file)
 	return upload
 }
@@ -37,7 +38,8 @@ export async function readPostUpload(
 ): Promise<Uint8Array> {
 	try {
 		const file = await fileStore.readFile(getFileName(upload))
-		return await cipher.decryptBytes(file, toByteArray(upload.key))
+		const cipherKey = await cipher.importKey(toByteArray(upload.key))
+		return await cipherKey.decryptBytes(file)
 	} catch (error) {
 		throw createMissingFileError(upload.uploadId, error)
 	}

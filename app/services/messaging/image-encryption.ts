@@ -17,7 +17,8 @@ export async function encryptImage(
 	{ bytes, width, height }: PlainImage
 ): Promise<{ file: Uint8Array; attachment: ImageAttachment }> {
 	const key = nacl.randomBytes(CIPHER_KEY_BYTE_LENGTH)
-	const file = await cipher.encryptBytes(bytes, key)
+	const cipherKey = await cipher.importKey(key)
+	const file = await cipherKey.encryptBytes(bytes)
 	const digest = await cipher.computeDigest(file)
 	return {
 		file,
@@ -38,5 +39,6 @@ export async function decryptImage(
 			`The file has digest=${digest}; expected ${attachment.digest}`
 		)
 	}
-	return cipher.decryptBytes(file, toByteArray(attachment.key))
+	const cipherKey = await cipher.importKey(toByteArray(attachment.key))
+	return cipherKey.decryptBytes(file)
 }

@@ -23,7 +23,7 @@ export async function openAccountStorage(
 		getStorageKeyName(userId),
 		CIPHER_KEY_BYTE_LENGTH
 	)
-	const options = { cipher, keyValueStore, secretKey }
+	const options = { cipherKey: await cipher.importKey(secretKey), keyValueStore }
 	const accountPrefix = `v${STORAGE_FORMAT_VERSION}/${userId}`
 
 	return {

@@ -12,11 +12,14 @@ import { createEncryptedStorage } from './encrypted-storage'
 let options
 let storage
 
-beforeEach(() => {
+function generateCipherKey() {
+	return webCryptoCipher.importKey(nacl.randomBytes(CIPHER_KEY_BYTE_LENGTH))
+}
+
+beforeEach(async () => {
 	options = {
-		cipher: { ...webCryptoCipher },
+		cipherKey: await generateCipherKey(),
 		keyValueStore: createMemoryKeyValueStore(),
-		secretKey: nacl.randomBytes(CIPHER_KEY_BYTE_LENGTH),
 		namespace: 'kim/'
 	}
 	storage = createEncryptedStorage(options)
@@ -38,14 +41,15 @@ it('stores no plaintext', async () => {
 it('reads a value as absent when its secret key was lost', async () => {
 	await storage.writeValue('draft', 'text')
 
-	const secretKey = nacl.randomBytes(CIPHER_KEY_BYTE_LENGTH)
-	expect(await createEncryptedStorage({ ...options, secretKey }).readValue('draft')).toBeNull()
+	const cipherKey = await generateCipherKey()
+	expect(await createEncryptedStorage({ ...options, cipherKey }).readValue('draft')).toBeNull()
 })
 
 it('keeps the later of two writes when the earlier encrypts more slowly', async () => {
-	jest.spyOn(options.cipher, 'encryptBytes').mockImplementationOnce(async (...parameters) => {
+	const { encryptBytes } = options.cipherKey
+	jest.spyOn(options.cipherKey, 'encryptBytes').mockImplementationOnce(async plaintext => {
 		await waitForDelay(20)
-		return webCryptoCipher.encryptBytes(...parameters)
+		return encryptBytes(plaintext)
 	})
 
 	await Promise.all([

@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js'
 
 import { createSerialQueue } from '@core/async/serial-queue'
 
-import type { Cipher } from '@/libs/device/cipher'
+import type { CipherKey } from '@/libs/device/cipher'
 import type { KeyValueStore } from '@/libs/device/key-value-store'
 
 /** JSON values, encrypted on disk. Keys are not encrypted. Operations run in the order of their calls. */
@@ -17,16 +17,14 @@ export interface EncryptedStorage {
 }
 
 interface EncryptedStorageOptions {
-	cipher: Cipher
+	cipherKey: CipherKey
 	keyValueStore: KeyValueStore
-	secretKey: Uint8Array
 	namespace: string
 }
 
 export function createEncryptedStorage({
-	cipher,
+	cipherKey,
 	keyValueStore,
-	secretKey,
 	namespace
 }: EncryptedStorageOptions): EncryptedStorage {
 	let isDestroyed = false
@@ -43,15 +41,13 @@ export function createEncryptedStorage({
 		async readValue(key) {
 			const sealed = await enqueueOperation(() => keyValueStore.getItem(namespace + key))
 			if (sealed === null) return null
-			const plaintext = await cipher
-				.decryptBytes(toByteArray(sealed), secretKey)
-				.catch(() => null)
+			const plaintext = await cipherKey.decryptBytes(toByteArray(sealed)).catch(() => null)
 			return plaintext && JSON.parse(new TextDecoder().decode(plaintext))
 		},
 		writeValue(key, value) {
 			const plaintext = new TextEncoder().encode(JSON.stringify(value))
 			return enqueueOperation(async () => {
-				const sealed = await cipher.encryptBytes(plaintext, secretKey)
+				const sealed = await cipherKey.encryptBytes(plaintext)
 				if (!isDestroyed)
 					await keyValueStore.setItem(namespace + key, fromByteArray(sealed))
 			})
