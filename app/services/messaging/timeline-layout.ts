@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow'
-
 import { type SortPosition, getMessagePosition, isAfter } from '@core/messaging/sort-position'
 
 import type { EventRow, TimelineRow } from './timeline-row'
@@ -58,6 +56,12 @@ export function layOutRows(eventRows: EventRow[], unreadRange: UnreadRange | nul
 	return rows
 }
 
+/** Runs for every loaded row at each change. Zustand's `shallow` would allocate two Maps per call. */
+function hasSameFields<Row extends TimelineRow>(row: Row, previousRow: Row): boolean {
+	for (const field in row) if (row[field] !== previousRow[field]) return false
+	return true
+}
+
 /** Keeps the previous object of each unchanged row, so that its component does not render again. */
 export function reuseUnchangedRows(
 	rows: TimelineRow[],
@@ -66,6 +70,6 @@ export function reuseUnchangedRows(
 	const previousRowsById = new Map(previousRows.map(row => [row.id, row]))
 	return rows.map(row => {
 		const previousRow = previousRowsById.get(row.id)
-		return previousRow && shallow(previousRow, row) ? previousRow : row
+		return previousRow && hasSameFields(row, previousRow) ? previousRow : row
 	})
 }
