@@ -156,6 +156,25 @@ describe('the lists for moderators', () => {
 		expect(await moderator.callApi('listEvaluationYears', {})).toEqual([2026, 2023])
 	})
 
+	it('lists the years when no row is published', async () => {
+		await importRows(moderator, [
+			{ year: 2023, respondentCount: 2 },
+			{ year: 2025, respondentCount: 2 }
+		])
+
+		expect(await moderator.callApi('listEvaluationYears', {})).toEqual([2025, 2023])
+	})
+
+	it('lists more years than a not-in filter holds, newest first', async () => {
+		const years = Array.from({ length: 13 }, (_, index) => 2026 - index)
+		await importRows(moderator, [
+			{ year: 2026, respondentCount: 2 },
+			...years.slice(1).map(year => ({ year }))
+		])
+
+		expect(await moderator.callApi('listEvaluationYears', {})).toEqual(years)
+	})
+
 	it.each([
 		[{ searchText: '한빛 대학' }, 2],
 		[{ specialty: 'surgery' }, 2],

@@ -6,7 +6,7 @@ import type { HospitalEvaluation } from '@core/evaluations/evaluation'
 import { searchByHospital } from '@core/evaluations/hospital-search'
 
 import type { RequestContext } from '../platform/context'
-import { listRecords, readPage } from '../platform/documents'
+import { readPage } from '../platform/documents'
 
 export function listEvaluations(
 	{ firestore }: RequestContext,
@@ -21,20 +21,4 @@ export function listEvaluations(
 			...paging
 		})
 	})
-}
-
-/** Reads one row per year. `evaluationYears` would omit a year whose rows are all unpublished. */
-export async function listEvaluationYears({ firestore }: RequestContext): Promise<number[]> {
-	const newestRow = firestore
-		.collection('hospitalEvaluations')
-		.orderBy('year', 'desc')
-		.select('year')
-		.limit(1)
-	const years: number[] = []
-	let [row] = await listRecords<HospitalEvaluation>(newestRow)
-	while (row) {
-		years.push(row.year)
-		row = (await listRecords<HospitalEvaluation>(newestRow.startAfter(row.year)))[0]
-	}
-	return years
 }
