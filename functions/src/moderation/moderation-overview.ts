@@ -8,7 +8,7 @@ import { countRecords } from '../platform/documents'
 async function summarizeQueue(queue: Query, timeField: string): Promise<QueueSummary> {
 	const [itemCount, oldest] = await Promise.all([
 		countRecords(queue),
-		queue.orderBy(timeField).limit(1).get()
+		queue.select(timeField).orderBy(timeField).limit(1).get()
 	])
 	return { itemCount, oldestTime: oldest.docs[0]?.get(timeField) ?? null }
 }
