@@ -1,10 +1,9 @@
-import { isDeepStrictEqual } from 'node:util'
-
 import { toRecord } from '@core/api/page'
 import { type Conversation, getConversationPath } from '@core/messaging/conversation'
 import { type Message, isEncryptedMessage, toMessage } from '@core/messaging/message'
 
 import type { ServerContext } from '../platform/context'
+import { hasFieldValues } from '../platform/has-field-values'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 
 const RECENTLY_DELETED_ID_COUNT = 50
@@ -57,7 +56,7 @@ export function refreshConversationSummary(
 			recentlyDeletedIds:
 				tombstones?.docs.map(({ id }) => id) ?? conversation.recentlyDeletedIds
 		}
-		if (isDeepStrictEqual(conversation, { ...conversation, ...summary })) return
+		if (hasFieldValues(conversation, summary)) return
 		await reference.update(summary, { lastUpdateTime: snapshot.updateTime })
 	})
 }
