@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native'
+import { fireEvent, waitFor } from '@testing-library/react-native'
 
 import { createId } from '@core/id'
 
@@ -65,6 +65,22 @@ describe('sign-in', () => {
 			`${code.slice(0, 3)} ${code.slice(3)}`
 		)
 		expect(await app.findByText('Get verified')).toBeOnTheScreen()
+	})
+
+	it('keeps the button busy while the server does not respond', async () => {
+		const app = renderAppOnDevice(await createTestDevice())
+		const sendRequest = jest.spyOn(globalThis, 'fetch')
+		app.device.network.functions.stallNextRequest(/requestCode/)
+
+		await submitEmail(app, createEmail())
+		await waitFor(() =>
+			expect(sendRequest).toHaveBeenCalledWith(
+				expect.stringContaining('/requestCode'),
+				expect.anything()
+			)
+		)
+
+		expect(app.getByRole('button', { name: 'Send code' })).toBeBusy()
 	})
 
 	it('offers a retry when the server is unreachable', async () => {
