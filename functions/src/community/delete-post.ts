@@ -8,6 +8,7 @@ import { consumeRateLimit } from '../platform/rate-limit'
 import { retryOnConflict } from '../platform/retry-on-conflict'
 import {
 	type PostRecord,
+	type StoredPost,
 	assertIsAuthor,
 	buildContentFields,
 	buildPostRecord,
@@ -17,13 +18,8 @@ import {
 
 const EMPTY_CONTENT = { title: '', body: '', imagePaths: [] }
 
-/**
- * Erases the post's content, comments and likes. An empty record stays, so that a late retry of
- * `createPost` cannot restore it. Repeating it completes an interrupted run.
- */
-export async function removePost(context: ServerContext, postId: string): Promise<void> {
+async function eraseContent(context: ServerContext, post: StoredPost): Promise<void> {
 	const { firestore } = context
-	const reference = getPostReference(firestore, postId)
 	const erasedFields: Partial<PostRecord> = {
 		...buildContentFields(EMPTY_CONTENT),
 		status: 'deleted',
@@ -31,19 +27,32 @@ export async function removePost(context: ServerContext, postId: string): Promis
 		anonymousBlocks: [],
 		blockerIds: []
 	}
+	const batch = firestore
+		.batch()
+		.update(getPostReference(firestore, post.id), erasedFields, post.precondition)
+	releaseUploads(context, batch, post.imagePaths)
+	await batch.commit()
+	await deleteUploads(context, post.imagePaths)
+}
 
-	await retryOnConflict(async () => {
-		const post = await findPost(firestore, postId)
-		if (!post || post.status === 'deleted') return
-		const batch = firestore.batch().update(reference, erasedFields, post.precondition)
-		releaseUploads(context, batch, post.imagePaths)
-		await batch.commit()
-		await deleteUploads(context, post.imagePaths)
-	})
+async function removeStoredPost(context: ServerContext, post: StoredPost): Promise<void> {
+	const reference = getPostReference(context.firestore, post.id)
+	if (post.status !== 'deleted') await eraseContent(context, post)
 	await Promise.all([
 		deleteMatches(reference.collection('comments')),
 		deleteMatches(reference.collection('likes'))
 	])
+}
+
+/**
+ * Erases the post's content, comments and likes. An empty record stays, so that a late retry of
+ * `createPost` cannot restore it. Repeating it completes an interrupted run.
+ */
+export function removePost(context: ServerContext, postId: string): Promise<void> {
+	return retryOnConflict(async () => {
+		const post = await findPost(context.firestore, postId)
+		if (post) await removeStoredPost(context, post)
+	})
 }
 
 /** Takes an unused id, so that a `createPost` that is still in flight publishes nothing. */
@@ -69,6 +78,6 @@ export function deletePost(
 		const post = await findPost(context.firestore, postId)
 		if (!post) return createDeletedPost(context, postId)
 		assertIsAuthor(context, post)
-		await removePost(context, postId)
+		await removeStoredPost(context, post)
 	})
 }
