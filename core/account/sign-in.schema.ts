@@ -5,6 +5,8 @@ import { createId, idSchema } from '../id'
 import { LIMITS } from '../limits'
 import { emailSchema } from '../text/text.schema'
 
+const MAX_PASTED_CODE_LENGTH = 1000
+
 /** Keeps only the digits, so `482 913` and full-width digits are accepted as pasted. */
 export function normalizeSignInCode(text: string): string {
 	return text.normalize('NFKC').replace(/\D/g, '')
@@ -19,7 +21,11 @@ export const emailFormSchema = requestCodeSchema.pick({ email: true })
 
 export const verifyCodeSchema = z.object({
 	email: emailSchema,
-	code: z.string().overwrite(normalizeSignInCode).length(LIMITS.signInCodeLength),
+	code: z
+		.string()
+		.max(MAX_PASTED_CODE_LENGTH)
+		.overwrite(normalizeSignInCode)
+		.length(LIMITS.signInCodeLength),
 	/** A used code works again only with the same random id, so that a lost response can be retried. */
 	requestId: idSchema.default(createId)
 })

@@ -18,3 +18,9 @@ it('reports the length of refused text and not its content', () => {
 		/^title\.length is 3; the maximum is 2$/
 	)
 })
+
+it('refuses an object that has a length and no usable toString', () => {
+	expect(() => parseInput(z.string().min(1), { length: 0, toString: 0 })).toThrow(
+		expect.objectContaining({ code: 'invalid-input' })
+	)
+})

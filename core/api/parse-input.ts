@@ -6,7 +6,8 @@ import { ApiError } from './api-error'
 function describeSize(path: string, input: unknown): string {
 	if (typeof input === 'string') return `${path}.length is ${countCharacters(input)}`
 	if (Array.isArray(input)) return `${path}.length is ${input.length}`
-	return `${path} is ${String(input)}`
+	// Zod also checks the `length` of any object, whose conversion to a string can throw.
+	return typeof input === 'number' ? `${path} is ${input}` : `${path} has type=${typeof input}`
 }
 
 function describeIssue(issue: z.core.$ZodIssue): string {

@@ -1,9 +1,13 @@
 import fc from 'fast-check'
 
+import { requestCodeSchema, verifyCodeSchema } from '@core/account/sign-in.schema'
 import { OPERATIONS } from '@core/api/operations'
+
+import { createFunctions } from '@functions/create-functions'
 
 import { createRecruiter } from '@tests/support/accounts'
 import {
+	OVERSIZED_TEXT,
 	createCorruptedInput,
 	describeInput,
 	generateOversizedInputs
@@ -21,7 +25,23 @@ beforeAll(async () => {
 	initialDocuments = await readAllDocuments(caller.context.firestore)
 })
 
-describe.each(Object.entries(OPERATIONS))('%s', (operation, { input: schema }) => {
+function callSignIn(name, data) {
+	return createFunctions(() => caller.context)
+		[name].run({ data, rawRequest: {} })
+		.catch(error => Promise.reject(error.details))
+}
+
+const ENDPOINTS = [
+	...Object.entries(OPERATIONS).map(([name, contract]) => [
+		name,
+		contract.input,
+		input => caller.callApi(name, input)
+	]),
+	['requestCode', requestCodeSchema, input => callSignIn('requestCode', input)],
+	['verifyCode', verifyCodeSchema, input => callSignIn('verifyCode', input)]
+]
+
+describe.each(ENDPOINTS)('%s', (_name, schema, sendInput) => {
 	it('refuses malformed input as invalid-input', async () => {
 		const malformedInput = createCorruptedInput(describeInput(schema)).filter(
 			input => !schema.safeParse(input).success
@@ -29,12 +49,19 @@ describe.each(Object.entries(OPERATIONS))('%s', (operation, { input: schema }) =
 
 		await fc.assert(
 			fc.asyncProperty(malformedInput, input =>
-				expect(caller.callApi(operation, input)).rejects.toMatchObject({
+				expect(sendInput(input)).rejects.toMatchObject({
 					code: 'invalid-input'
 				})
 			),
 			PROPERTY_OPTIONS
 		)
+	})
+
+	it('refuses oversized input as invalid-input', async () => {
+		const inputs = [...generateOversizedInputs(describeInput(schema))].map(({ input }) => input)
+
+		for (const input of [OVERSIZED_TEXT, ...inputs])
+			await expect(sendInput(input)).rejects.toMatchObject({ code: 'invalid-input' })
 	})
 
 	it('limits the size of every string, list and map', () => {

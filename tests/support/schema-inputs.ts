@@ -4,7 +4,7 @@ import { z } from 'zod'
 type JsonSchema = z.core.JSONSchema.JSONSchema
 
 // Larger than a Firestore document, and than the largest import.
-const OVERSIZED_TEXT = 'a'.repeat(1_100_000)
+export const OVERSIZED_TEXT = 'a'.repeat(1_100_000)
 const OVERSIZED_ITEM_COUNT = 20_001
 
 const unexpectedValue = fc.oneof(
@@ -20,6 +20,7 @@ const unexpectedValue = fc.oneof(
 		-1,
 		0.5,
 		1e308,
+		{ length: 0, toString: 0 },
 		'가'.repeat(20_000),
 		Array(1000).fill('id')
 	)
