@@ -37,7 +37,6 @@ export function createProductionContext(variables: NodeJS.ProcessEnv): ServerCon
 		mailer: createSmtpMailer({
 			host: configuration.SMTP_HOST,
 			port: configuration.SMTP_PORT,
-			requireTLS: true,
 			auth: { user: configuration.SMTP_USER, pass: configuration.SMTP_PASSWORD },
 			fromAddress: configuration.MAIL_FROM_ADDRESS
 		}),

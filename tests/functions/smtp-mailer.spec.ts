@@ -5,11 +5,10 @@ import { createSmtpMailer } from '@functions/platform/smtp-mailer'
 import { listInboxMessages } from '@dev/mail/inbox-client'
 import { LOOPBACK_HOST, getPorts } from '@dev/ports'
 
-it('sends nothing to a server without TLS when TLS is required', async () => {
+it('sends nothing to a server without TLS', async () => {
 	const mailer = createSmtpMailer({
 		host: LOOPBACK_HOST,
 		port: getPorts().smtp,
-		requireTLS: true,
 		fromAddress: 'no-reply@wardroom.test'
 	})
 	const mail = { to: `${createId()}@wardroom.test`, subject: 'Your code', text: '123456' }
