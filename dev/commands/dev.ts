@@ -11,6 +11,7 @@ import { startConsole } from '../frontends/console-server'
 import type { InboxMessage } from '../mail/inbox-message'
 import { findLanHost, getPublicHost } from '../network-host'
 import { getLoopbackUrl, getPorts } from '../ports'
+import { MISSING_CHROMIUM_MESSAGE, findChromiumPath } from '../runner/chromium-path'
 import { requireFreePorts } from '../runner/prerequisites'
 import { runWithServices } from '../runner/run-with-services'
 import { waitUntilServing } from '../runner/wait-until-serving'
@@ -45,6 +46,7 @@ ${logins.join('\n')}
 runWithServices(async services => {
 	const { values } = parseArgs({ options: { lan: { type: 'boolean' } } })
 	if (values.lan) process.env.WARDROOM_HOST ??= findLanHost()
+	if (!findChromiumPath()) console.warn(MISSING_CHROMIUM_MESSAGE)
 	await requireFreePorts(['metro', 'console'])
 
 	await startBackend(services, { onMessage: printMessage })

@@ -1,20 +1,10 @@
-import { existsSync } from 'node:fs'
-import path from 'node:path'
+import { MISSING_CHROMIUM_MESSAGE, findChromiumPath } from '../../../dev/runner/chromium-path'
 
-/** In order of preference. The full browser draws a window for each context, at twice the CPU time. */
-const CHROMIUM_EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser']
-
-function findChromiumPath() {
-	const directories = (process.env.PATH ?? '').split(path.delimiter)
-	const chromiumPath = CHROMIUM_EXECUTABLE_NAMES.flatMap(name =>
-		directories.map(directory => path.join(directory, name))
-	).find(candidatePath => existsSync(candidatePath))
-	if (!chromiumPath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set')
-	return chromiumPath
-}
+const executablePath = findChromiumPath()
+if (!executablePath) throw new Error(MISSING_CHROMIUM_MESSAGE)
 
 export const LAUNCH_OPTIONS = {
-	executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath(),
+	executablePath,
 	args: [
 		'--disable-background-networking',
 		'--disable-component-update',
