@@ -3,7 +3,7 @@ import { LIMITS } from '../limits'
 import { getBigrams } from '../text/search'
 import { normalizeHospitalName } from '../text/text'
 
-const CANDIDATE_PAGE_SIZE = 100
+export const HOSPITAL_SEARCH_PAGE_SIZE = 100
 
 /** The bigrams find any part of the name, and the first character serves a one-character search. */
 export function getHospitalSearchTerms(hospitalKey: string): string[] {
@@ -24,7 +24,7 @@ export async function searchByHospital<Row extends { hospitalKey: string }>(
 ): Promise<Page<Row>> {
 	const searchKey = normalizeHospitalName(searchText)
 	const [term = null] = getHospitalSearchTerms(searchKey)
-	const pageSize = term === null ? LIMITS.pageSize : CANDIDATE_PAGE_SIZE
+	const pageSize = term === null ? LIMITS.pageSize : HOSPITAL_SEARCH_PAGE_SIZE
 	const { items: candidates, nextCursor } = await readCandidates(term, { cursor, pageSize })
 	const items = candidates.filter(row => row.hospitalKey.includes(searchKey))
 
