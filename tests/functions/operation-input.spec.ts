@@ -26,8 +26,9 @@ beforeAll(async () => {
 })
 
 function callSignIn(name, data) {
-	return createFunctions(() => caller.context)
-		[name].run({ data, rawRequest: {} })
+	const callables = createFunctions(() => caller.context)
+	return callables[name]
+		.run({ data, rawRequest: {} })
 		.catch(error => Promise.reject(error.details))
 }
 
