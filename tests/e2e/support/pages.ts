@@ -7,6 +7,7 @@ import type {
 
 import { getPorts } from '@dev/ports'
 import { removeAbandonedListeners } from '@tests/support/device/abandoned-listeners'
+import { scheduleListenerRefresh } from '@tests/support/device/listener-refresh'
 
 /** Output of the browser and of libraries, which says nothing about our code. */
 const IGNORED_MESSAGE_PATTERNS = [
@@ -33,12 +34,14 @@ export function drainPageErrors() {
 	return pageErrors.splice(0)
 }
 
-/** Registers a cleanup for the context's Firestore listeners, which would slow later tests. */
+/** Works around the emulator's faults with new and with abandoned Firestore listeners. */
 function trackListeners(context: BrowserContext) {
 	const inspectRequest = removeAbandonedListeners(getPorts().firestore)
 	context.on('request', request => {
 		const requestLine = `${request.method()} ${request.url()} HTTP/1.1`
-		return inspectRequest(`${requestLine}\r\n\r\n${request.postData() ?? ''}`)
+		const body = request.postData() ?? ''
+		scheduleListenerRefresh(body)
+		return inspectRequest(`${requestLine}\r\n\r\n${body}`)
 	})
 }
 

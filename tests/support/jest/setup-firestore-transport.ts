@@ -1,12 +1,15 @@
 import { Agent } from 'node:http'
 import NodeXMLHttpRequest from 'xhr2'
 
+import { scheduleListenerRefresh } from '../device/listener-refresh'
+
 // Firestore's React Native build uses XMLHttpRequest. Reused sockets delay its deliveries.
 NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) })
 
 globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
-	// xhr2 warns about the empty body that Firestore passes with a GET request.
 	send(body: string) {
+		scheduleListenerRefresh(body)
+		// xhr2 warns about the empty body that Firestore passes with a GET request.
 		super.send(body || null)
 	}
 }

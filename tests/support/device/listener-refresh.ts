@@ -1,0 +1,41 @@
+import { getLoopbackUrl } from '@dev/ports'
+
+import { registerCleanup } from '../cleanup'
+
+/** Longer than most tests, which then pay nothing, and shorter than every wait's timeout. */
+const REFRESH_DELAY_MS = 8000
+
+// A test may replace the global.
+const sendRequest = globalThis.fetch
+const timersByCollectionPath = new Map<string, NodeJS.Timeout>()
+
+function listQueriedCollectionPaths(requestBody: string) {
+	return [...new URLSearchParams(requestBody)]
+		.filter(([name]) => /^req\d+___data__$/.test(name))
+		.flatMap(([, message]) => JSON.parse(message).addTarget?.query ?? [])
+		.map(({ parent, structuredQuery }) => `${parent}/${structuredQuery.from[0].collectionId}`)
+}
+
+/** Deleting an absent document changes no data, but the emulator runs the collection's queries again. */
+async function refreshListeners(collectionPath: string) {
+	const url = `${getLoopbackUrl('firestore')}/v1/${collectionPath}/absent-document`
+	const response = await sendRequest(url, {
+		method: 'DELETE',
+		headers: { authorization: 'Bearer owner' }
+	})
+	await response.text()
+}
+
+/**
+ * The Firestore emulator can withhold a commit from a listener that it is registering at that
+ * moment, until the collection's next write. This schedules such a write for each query that a
+ * client's `requestBody` starts to listen to.
+ */
+export function scheduleListenerRefresh(requestBody: string) {
+	for (const collectionPath of listQueriedCollectionPaths(requestBody)) {
+		clearTimeout(timersByCollectionPath.get(collectionPath))
+		const timer = setTimeout(() => refreshListeners(collectionPath), REFRESH_DELAY_MS)
+		timersByCollectionPath.set(collectionPath, timer)
+		registerCleanup(() => clearTimeout(timer))
+	}
+}
