@@ -22,7 +22,8 @@ beforeEach(async () => {
 	context = createSharedServerContext()
 	author = await createVerifiedDoctor(context, { name: 'Seo Haneul', specialty: SPECIALTY })
 	reader = await createVerifiedDoctor(context, { specialty: SPECIALTY })
-	title = `Frozen sections ${createId()}`
+	// A whole id can contain digits that the composer warns about as a phone number.
+	title = `Frozen sections ${createId().slice(0, 8)}`
 })
 
 async function openBoard(app, boardName = BOARD_NAME) {

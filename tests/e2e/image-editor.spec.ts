@@ -111,7 +111,7 @@ test('a JPEG with GPS tags in a post is stored with no EXIF and no uid in its pa
 	browser
 }) => {
 	const { firestore, mediaStore } = createDevServerContext()
-	const title = createId()
+	const title = `Chest film ${createId().slice(0, 8)}`
 	const account = SEED_ACCOUNTS.radiologist
 	const page = await openApp(browser, { account })
 	await page.getByRole('tab', { name: 'Community' }).click()

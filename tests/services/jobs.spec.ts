@@ -168,7 +168,7 @@ describe('the jobs list', () => {
 			await storePostings(Array(1000).fill({}))
 
 		expect([smallListReadCount, await countScreenReads()]).toEqual([24, 24])
-	}, 120_000)
+	})
 })
 
 describe('fetchPostingListing', () => {

@@ -1,6 +1,7 @@
 import { deleteApp } from 'firebase/app'
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth'
 import { setLogLevel } from 'firebase/firestore'
+import { setImmediate as waitForMicrotasks } from 'node:timers/promises'
 import { encodeBase64 } from 'tweetnacl-util'
 
 import { createId } from '@core/id'
@@ -79,6 +80,7 @@ export async function createTestDevice(
 		const { auth } = device.dependencies.firebase
 		controller.abort()
 		// No user closes an app within the milliseconds that a cache write takes, but a test does.
+		await waitForMicrotasks()
 		await waitUntil(() => pendingEncryptionCount === 0)
 		await auth.authStateReady()
 		await deleteApp(auth.app)
