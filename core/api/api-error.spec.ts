@@ -17,6 +17,9 @@ describe('toApiError', () => {
 		['functions/internal', 'unavailable'],
 		['functions/deadline-exceeded', 'unavailable'],
 		['auth/network-request-failed', 'unavailable'],
+		['resource-exhausted', 'unavailable'],
+		['aborted', 'unavailable'],
+		['unknown', 'unavailable'],
 		['permission-denied', 'permission-denied'],
 		['failed-precondition', 'internal']
 	])('maps the SDK code %s to %s', (firebaseCode, expectedCode) => {

@@ -41,6 +41,9 @@ const CODES_BY_FIREBASE_CODE: Record<string, ApiErrorCode> = {
 	'auth/user-token-expired': 'unauthenticated',
 	unavailable: 'unavailable',
 	'deadline-exceeded': 'unavailable',
+	'resource-exhausted': 'unavailable',
+	aborted: 'unavailable',
+	unknown: 'unavailable',
 	unauthenticated: 'unauthenticated',
 	'permission-denied': 'permission-denied',
 	'not-found': 'not-found'

@@ -10,10 +10,11 @@ import {
 } from 'firebase/firestore'
 
 import { LIMITS } from '@core/limits'
-import { pushPayloadSchema } from '@core/notifications/notification'
+import { type PushPayload, pushPayloadSchema } from '@core/notifications/notification'
 
 import type { PushListener } from '../device/push-gateway'
 import type { FirebaseClients } from './firebase-clients'
+import { type ValueObserver, maintainListener } from './maintain-listener'
 
 /** The bell and the push gateway listen to this same query, so the SDK reads it once for both. */
 export function createRecentNotificationsQuery(firestore: Firestore, userId: string): Query {
@@ -27,7 +28,7 @@ export function createRecentNotificationsQuery(firestore: Firestore, userId: str
 function observeUserPushes(
 	firestore: Firestore,
 	userId: string,
-	listener: PushListener
+	observer: ValueObserver<PushPayload>
 ): () => void {
 	let hasServerSnapshot = false
 
@@ -41,11 +42,10 @@ function observeUserPushes(
 				hasServerSnapshot ||= !snapshot.metadata.fromCache
 				for (const change of changes) {
 					const payload = pushPayloadSchema.safeParse(change.doc.data())
-					if (change.type !== 'removed' && payload.success) listener(payload.data)
+					if (change.type !== 'removed' && payload.success) observer.onValue(payload.data)
 				}
 			},
-			// Rules refuse this query only for a revoked sign-in, which the session handles.
-			error: () => undefined
+			error: observer.onError
 		}
 	)
 }
@@ -55,16 +55,21 @@ export function observePushes(
 	{ auth, firestore }: FirebaseClients,
 	listener: PushListener
 ): () => void {
-	let stopObservingUser: (() => void) | undefined
+	let controller = new AbortController()
 	const stopObservingAuth = onAuthStateChanged(auth, authUser => {
-		stopObservingUser?.()
-		stopObservingUser = authUser
-			? observeUserPushes(firestore, authUser.uid, listener)
-			: undefined
+		controller.abort()
+		if (!authUser) return
+		controller = new AbortController()
+		maintainListener<PushPayload>(
+			controller.signal,
+			observer => observeUserPushes(firestore, authUser.uid, observer),
+			// The notification list shows the errors of this query.
+			{ onValue: listener, onError: () => undefined }
+		)
 	})
 
 	return () => {
 		stopObservingAuth()
-		stopObservingUser?.()
+		controller.abort()
 	}
 }

@@ -5,10 +5,11 @@ import type { User } from '@core/account/user'
 import { ApiError } from '@core/api/api-error'
 import { applyTimeout } from '@core/async/timers'
 
+import { maintainListener } from '@/libs/firebase/maintain-listener'
+
 import { assertNetworkConnected } from '../connection/connection.service'
 import { fetchRecord } from '../firestore/documents'
 import { observeRecord } from '../firestore/listeners'
-import { maintainListener } from '../firestore/live-value'
 import type { AccountState, Session, SessionScope } from '../session/session'
 import { logCacheFailure } from '../storage/cache-failure'
 

@@ -2,14 +2,9 @@ import type { DocumentReference, Query, Unsubscribe } from 'firebase/firestore'
 
 import { toRecord } from '@core/api/page'
 
-import { observeDocument, observeQuery } from '../connection/firestore-streams'
+import type { ValueObserver } from '@/libs/firebase/maintain-listener'
 
-export interface ValueObserver<Value> {
-	onValue(value: Value): void
-	onError(error: unknown): void
-	/** Called in place of `onValue` for a snapshot from the SDK's cache, which may be incomplete. */
-	onCachedSnapshot?(): void
-}
+import { observeDocument, observeQuery } from '../connection/firestore-streams'
 
 export function observeRecord<Item>(
 	reference: DocumentReference,

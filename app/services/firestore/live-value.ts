@@ -1,11 +1,11 @@
 import { type StoreApi, createStore } from 'zustand/vanilla'
 
 import { type ApiError, toApiError } from '@core/api/api-error'
-import { getBackoffDelayMs } from '@core/async/timers'
+
+import { type Subscribe, maintainListener } from '@/libs/firebase/maintain-listener'
 
 import { logCacheFailure } from '../storage/cache-failure'
 import type { EncryptedStorage } from '../storage/encrypted-storage'
-import type { ValueObserver } from './listeners'
 
 export interface LiveValueState<Value> {
 	/** Undefined until the disk cache or the server supplies it. */
@@ -15,40 +15,6 @@ export interface LiveValueState<Value> {
 }
 
 export type LiveValue<Value> = StoreApi<LiveValueState<Value>>
-
-type Subscribe<Value> = (observer: ValueObserver<Value>) => () => void
-
-/** Firestore ends a listener at its first error. This subscribes again, with backoff, until `signal` aborts. */
-export function maintainListener<Value>(
-	signal: AbortSignal,
-	subscribe: Subscribe<Value>,
-	observer: ValueObserver<Value>
-): void {
-	let failureCount = 0
-	let retryTimer: ReturnType<typeof setTimeout> | undefined
-	let unsubscribe: () => void
-
-	function startListener(): void {
-		unsubscribe = subscribe({
-			...observer,
-			onValue(value) {
-				failureCount = 0
-				observer.onValue(value)
-			},
-			onError(error) {
-				retryTimer = setTimeout(startListener, getBackoffDelayMs(++failureCount))
-				observer.onError(error)
-			}
-		})
-	}
-
-	if (signal.aborted) return
-	startListener()
-	signal.addEventListener('abort', () => {
-		clearTimeout(retryTimer)
-		unsubscribe()
-	})
-}
 
 /** Follows a listener, and keeps its latest value on disk for the next start. */
 export function createLiveValue<Value>(

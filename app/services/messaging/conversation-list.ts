@@ -4,8 +4,9 @@ import { type ApiError, toApiError } from '@core/api/api-error'
 import { toRecord } from '@core/api/page'
 import { type Conversation, getConversationPath } from '@core/messaging/conversation'
 
+import { maintainListener } from '@/libs/firebase/maintain-listener'
+
 import { observeRecord } from '../firestore/listeners'
-import { maintainListener } from '../firestore/live-value'
 import type { Session } from '../session/session'
 import { type LivePages, watchLivePages } from './live-pages'
 import { createDeferredSave, limitJsonLength } from './stored-state'
@@ -42,7 +43,9 @@ function followPinnedConversations(session: Session, list: ConversationList): vo
 			const controller = new AbortController()
 			session.signal.addEventListener('abort', () => controller.abort())
 			// A pin outlives the membership, so a refused listener is not started again.
-			list.followConversation(conversationId, controller.signal, () => controller.abort())
+			list.followConversation(conversationId, controller.signal, ({ code }) => {
+				if (code === 'permission-denied') controller.abort()
+			})
 		}
 	}
 

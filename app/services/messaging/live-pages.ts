@@ -14,9 +14,9 @@ import { type StoreApi, createStore } from 'zustand/vanilla'
 import { type ApiError, toApiError } from '@core/api/api-error'
 import type { SortPosition } from '@core/messaging/sort-position'
 
+import { type ValueObserver, maintainListener } from '@/libs/firebase/maintain-listener'
+
 import { awaitResponse, observeQuery } from '../connection/firestore-streams'
-import type { ValueObserver } from '../firestore/listeners'
-import { maintainListener } from '../firestore/live-value'
 import {
 	type LoadedRange,
 	type RangePage,

@@ -7,13 +7,14 @@ import {
 } from '@core/messaging/conversation'
 import { type SortPosition, isAfter } from '@core/messaging/sort-position'
 
-import { fetchRecord } from '../firestore/documents'
+import { retryWithBackoff } from '../connection/retry-with-backoff'
+import { commitWrite, fetchRecord } from '../firestore/documents'
 import type { Session } from '../session/session'
 import { type StoredMap, openStoredMap } from './stored-state'
 
 interface ReadCursor {
 	position: SortPosition
-	/** False until the server has answered the write of `position`. */
+	/** False until the server has stored `position`. */
 	isSynced: boolean
 }
 
@@ -32,18 +33,28 @@ export async function openReadCursors(session: Session): Promise<ReadCursors> {
 		return store.getState()[conversationId]?.position
 	}
 
-	/** Offline, the SDK holds the write until it reconnects. A refusal is final: the member has left. */
 	async function writeCursor(conversationId: string, position: SortPosition): Promise<void> {
-		const fields = { lastReadAt: position.time, lastReadMessageId: position.id }
-		await Promise.allSettled([
-			updateDoc(doc(firestore, getMemberPath(conversationId, userId)), fields)
-		])
-		if (findPosition(conversationId) === position)
-			store.setState({ [conversationId]: { position, isSynced: true } })
+		const isSuperseded = (): boolean => findPosition(conversationId) !== position
+		if (isSuperseded()) return
+
+		await commitWrite(session, () =>
+			updateDoc(doc(firestore, getMemberPath(conversationId, userId)), {
+				lastReadAt: position.time,
+				lastReadMessageId: position.id
+			})
+		)
+		if (!isSuperseded()) store.setState({ [conversationId]: { position, isSynced: true } })
+	}
+
+	/** After a refusal the cursor stays unsynced, and the next start writes it again. */
+	function syncCursor(conversationId: string, position: SortPosition): void {
+		retryWithBackoff(() => writeCursor(conversationId, position), session).catch(
+			() => undefined
+		)
 	}
 
 	for (const [conversationId, cursor] of Object.entries(store.getState())) {
-		if (cursor?.isSynced === false) void writeCursor(conversationId, cursor.position)
+		if (cursor?.isSynced === false) syncCursor(conversationId, cursor.position)
 	}
 
 	return {
@@ -64,7 +75,7 @@ export async function openReadCursors(session: Session): Promise<ReadCursors> {
 			const knownPosition = findPosition(conversationId)
 			if (knownPosition && !isAfter(position, knownPosition)) return
 			store.setState({ [conversationId]: { position, isSynced: false } })
-			void writeCursor(conversationId, position)
+			syncCursor(conversationId, position)
 		}
 	}
 }

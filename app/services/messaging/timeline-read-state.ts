@@ -9,9 +9,10 @@ import {
 import type { Message } from '@core/messaging/message'
 import type { SortPosition } from '@core/messaging/sort-position'
 
+import { maintainListener } from '@/libs/firebase/maintain-listener'
+
 import { retryWithBackoff } from '../connection/retry-with-backoff'
 import { observeRecords } from '../firestore/listeners'
-import { maintainListener } from '../firestore/live-value'
 import type { LivePages } from './live-pages'
 import type { Messenger } from './messenger'
 import type { UnreadRange } from './timeline-layout'
@@ -57,7 +58,8 @@ export function watchReadState(
 	// A refusal of either read also ends the message listener, which reports it.
 	retryWithBackoff(() => readCursors.getCursor(conversationId), {
 		connection: session.connection,
-		signal
+		signal,
+		shouldRetry: () => true
 	}).then(
 		initialCursor => store.setState({ initialCursor }),
 		() => undefined

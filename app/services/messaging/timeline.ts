@@ -2,7 +2,7 @@ import { type StoreApi, createStore } from 'zustand/vanilla'
 
 import type { Conversation } from '@core/messaging/conversation'
 import { type EncryptedMessage, isEncryptedMessage } from '@core/messaging/message'
-import { getMessagePosition } from '@core/messaging/sort-position'
+import { type SortPosition, getMessagePosition } from '@core/messaging/sort-position'
 
 import { createListDecryptor } from './message-decryptor'
 import type { Messenger } from './messenger'
@@ -42,6 +42,7 @@ export function openTimeline(
 	const decryptMessages = createListDecryptor(keyring, { connection, signal }, refreshState)
 	const seenIds = new Set(initialConversation.recentlyDeletedIds)
 	let conversation = initialConversation
+	let readPosition: SortPosition | null = null
 
 	function readSources(): TimelineSources {
 		const { entries, deliveredEntries } = outbox.store.getState()
@@ -71,6 +72,12 @@ export function openTimeline(
 		refreshState()
 	}
 
+	/** The unread marker needs the cursor's earlier position, so the cursor waits until that is known. */
+	function advanceReadCursor(): void {
+		if (readPosition && readState.getState().initialCursor)
+			messenger.readCursors.advanceCursor(conversationId, readPosition)
+	}
+
 	/** The listener covers the newest page only, so the result of an operation is also applied here. */
 	function updateMessage(
 		messageId: string,
@@ -91,6 +98,7 @@ export function openTimeline(
 		refreshState()
 	})
 	readState.subscribe(refreshState)
+	readState.subscribe(advanceReadCursor)
 	const subscriptions = [
 		outbox.store.subscribe(refreshState),
 		contactKeys.store.subscribe(refreshState),
@@ -113,11 +121,8 @@ export function openTimeline(
 		},
 		markRead() {
 			const [newestMessage] = messages.store.getState().items
-			if (newestMessage)
-				messenger.readCursors.advanceCursor(
-					conversationId,
-					getMessagePosition(newestMessage)
-				)
+			if (newestMessage) readPosition = getMessagePosition(newestMessage)
+			advanceReadCursor()
 		},
 		async openWhisper(messageId) {
 			if (countdown)

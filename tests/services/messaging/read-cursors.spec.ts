@@ -1,0 +1,70 @@
+import { ApiError } from '@core/api/api-error'
+import { getMemberPath } from '@core/messaging/conversation'
+
+import { startPair } from '@tests/support/messaging'
+import { waitUntil } from '@tests/support/wait-until'
+
+let recipient, conversationId, messageId, memberReference
+
+beforeEach(async () => {
+	const pair = await startPair()
+	;({ recipient, conversationId } = pair)
+	messageId = await pair.sender.deliverText(conversationId, 'hello')
+	memberReference = pair.context.firestore.doc(getMemberPath(conversationId, recipient.id))
+	await waitUntil(() => recipient.getUnreadCount(conversationId) === 1)
+})
+
+async function viewMessage() {
+	const timeline = await recipient.viewConversation(conversationId)
+	await timeline.waitForTexts(['hello'])
+	return timeline
+}
+
+async function readStoredMessageId() {
+	return (await memberReference.get()).get('lastReadMessageId')
+}
+
+it('stores a cursor after the request that writes it goes silent', async () => {
+	const timeline = await viewMessage()
+	recipient.device.network.firestore.stallNextRequest(/lastReadMessageId/)
+
+	timeline.markRead()
+
+	expect(await waitUntil(readStoredMessageId)).toBe(messageId)
+})
+
+it('stores a refused cursor at the next start', async () => {
+	const timeline = await viewMessage()
+	await memberReference.update({ lastReadAt: Number.MAX_SAFE_INTEGER })
+	timeline.markRead()
+	// The server answers a client's writes in order, so the refusal has arrived after this one.
+	await recipient.deliverText(conversationId, 'reply')
+	await memberReference.update({ lastReadAt: 0 })
+
+	await recipient.restart()
+
+	expect(await waitUntil(readStoredMessageId)).toBe(messageId)
+})
+
+describe('a timeline that is read before its cursor has loaded', () => {
+	let timeline
+
+	beforeEach(async () => {
+		const { readCursors } = recipient.messenger
+		const getCursor = jest.spyOn(readCursors, 'getCursor')
+		getCursor.mockRejectedValue(new ApiError('unavailable', 'The read timed out'))
+		timeline = await viewMessage()
+		timeline.markRead()
+		getCursor.mockRestore()
+	})
+
+	it('shows the unread marker', async () => {
+		await waitUntil(() =>
+			expect(timeline.store.getState().rows.map(({ type }) => type)).toContain('unread')
+		)
+	})
+
+	it('stores the cursor', async () => {
+		expect(await waitUntil(readStoredMessageId)).toBe(messageId)
+	})
+})
