@@ -47,16 +47,19 @@ function getUserChanges(
 	return user.verification === 'verified' ? {} : { verification: 'rejected' }
 }
 
-/** Resolves to null when the caller has already made the same decision, as after a lost response. */
+/** `isRetry` means that the caller has already made the same decision, as after a lost response. */
 async function commitDecision(
 	context: RequestContext,
 	transaction: Transaction,
 	{ credentialId, decision, rejectReason }: DecisionRequest
-): Promise<{ user: User; imagePaths: string[]; hasLostRecruiterRights: boolean } | null> {
+): Promise<{ user: User; imagePaths: string[]; isRetry: boolean }> {
 	const { caller, firestore } = context
 	const credentialReference = firestore.doc(`credentials/${credentialId}`)
 	const credential = await getRecord<Credential>(credentialReference, transaction)
-	if (credential.decision === decision && credential.reviewedBy === caller.id) return null
+	const userReference = firestore.doc(`users/${credential.userId}`)
+	const user = await getRecord<User>(userReference, transaction)
+	if (credential.decision === decision && credential.reviewedBy === caller.id)
+		return { user, imagePaths: [], isRetry: true }
 	if (credential.decision !== null) {
 		throw new ApiError(
 			'credential-already-decided',
@@ -64,8 +67,6 @@ async function commitDecision(
 		)
 	}
 
-	const userReference = firestore.doc(`users/${credential.userId}`)
-	const user = await getRecord<User>(userReference, transaction)
 	const userChanges = getUserChanges(user, credential, decision)
 	if (decision === 'approved') {
 		// The claim grants nothing without the record, so setting it first is safe if the commit fails.
@@ -94,26 +95,27 @@ async function commitDecision(
 		reason: rejectReason,
 		subjectUserId: user.id
 	})
-	const hasLostRecruiterRights = user.isRecruiter && userChanges.isRecruiter === false
-	return { user, imagePaths, hasLostRecruiterRights }
+	return { user: { ...user, ...userChanges }, imagePaths, isRetry: false }
 }
 
 async function decideCredential(context: RequestContext, request: DecisionRequest): Promise<void> {
-	const result = await context.firestore.runTransaction(transaction =>
+	const { user, imagePaths, isRetry } = await context.firestore.runTransaction(transaction =>
 		commitDecision(context, transaction, request)
 	)
-	if (!result) return
-
-	await Promise.all([
-		result.hasLostRecruiterRights && closeRecruiterPostings(context, result.user.id),
-		deleteUploads(context, result.imagePaths),
-		sendUserMail(context, result.user, request.mail),
-		sendPush(context, [result.user.id], {
-			kind: 'credentialDecision',
-			targetId: request.credentialId,
-			createdAt: context.getTime()
-		})
-	])
+	if (!isRetry) {
+		await Promise.all([
+			deleteUploads(context, imagePaths),
+			sendUserMail(context, user, request.mail),
+			sendPush(context, [user.id], {
+				kind: 'credentialDecision',
+				targetId: request.credentialId,
+				createdAt: context.getTime()
+			})
+		])
+	}
+	// A student has no recruiter rights. A retry repeats this step, which may have failed.
+	if (request.decision === 'approved' && user.role === 'student')
+		await closeRecruiterPostings(context, user.id)
 }
 
 export function approveCredential(

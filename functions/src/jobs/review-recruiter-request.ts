@@ -72,14 +72,15 @@ async function decideRequest(context: RequestContext, decision: Decision): Promi
 	const { userId, isRetry } = await context.firestore.runTransaction(transaction =>
 		commitDecision(context, transaction, decision)
 	)
+	// A retry repeats only the last step, so the announcement must not depend on it.
+	if (!isRetry) {
+		await notifyUser(context, userId, {
+			kind: 'recruiterDecision',
+			targetId: userId,
+			mail: decision.mail
+		})
+	}
 	if (decision.status === 'approved') await syncHospitalSpelling(context, userId)
-	if (isRetry) return
-
-	await notifyUser(context, userId, {
-		kind: 'recruiterDecision',
-		targetId: userId,
-		mail: decision.mail
-	})
 }
 
 export function approveRecruiterRequest(

@@ -1,3 +1,5 @@
+import { Query } from 'firebase-admin/firestore'
+
 import { deleteAccount } from '@functions/deletion/delete-account'
 
 import {
@@ -68,19 +70,28 @@ describe('a recruiter who asks for deletion', () => {
 })
 
 describe('a recruiter who is verified again', () => {
+	const STUDENT_DETAILS = { role: 'student', specialty: null, school: 'Hanbit University' }
+
 	async function approveNewCredential(details) {
 		const { credentialId } = await submitCredential(recruiter, details)
 		await moderator.callApi('approveCredential', { credentialId })
 	}
 
 	it('loses the rights and the open postings as a student', async () => {
-		await approveNewCredential({
-			role: 'student',
-			specialty: null,
-			school: 'Hanbit University'
-		})
+		await approveNewCredential(STUDENT_DETAILS)
 
 		expect(await recruiter.readUser()).toMatchObject({ isRecruiter: false })
+		expect(await readPosting(context, posting.id)).toMatchObject({ status: 'closed' })
+	})
+
+	it('loses the open postings when an approval that failed to close them is retried', async () => {
+		const { credentialId } = await submitCredential(recruiter, STUDENT_DETAILS)
+		const approveCredential = () => moderator.callApi('approveCredential', { credentialId })
+		jest.spyOn(Query.prototype, 'get').mockRejectedValueOnce(new Error('The query failed'))
+		await expect(approveCredential()).rejects.toThrow('The query failed')
+
+		await approveCredential()
+
 		expect(await readPosting(context, posting.id)).toMatchObject({ status: 'closed' })
 	})
 

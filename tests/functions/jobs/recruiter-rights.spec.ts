@@ -1,3 +1,5 @@
+import { Query } from 'firebase-admin/firestore'
+
 import { LEGAL_VERSION } from '@core/legal/legal-documents'
 
 import {
@@ -69,6 +71,14 @@ describe('recruiter requests', () => {
 
 		expect(await createJobPosting(doctor)).toMatchObject({ hospitalName: 'Daon Hospital' })
 		expect(await listRequests('approved')).toMatchObject([{ id: requestId }])
+	})
+
+	it('are announced when the update of earlier postings fails after an approval', async () => {
+		jest.spyOn(Query.prototype, 'get').mockRejectedValueOnce(new Error('The query failed'))
+
+		await expect(approveRequest()).rejects.toThrow('The query failed')
+
+		expect(context.sentMails).toMatchObject([{ to: doctor.email }])
 	})
 
 	it('are audited and announced once when an approval is retried', async () => {
