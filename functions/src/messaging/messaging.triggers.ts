@@ -7,9 +7,11 @@ import { toMessage } from '@core/messaging/message'
 import type { ServerContext } from '../platform/context'
 import { type MessageChange, handleMessageChange } from './handle-message-change'
 
-function toMessageChange(before: DocumentSnapshot, after: DocumentSnapshot): MessageChange {
-	if (!after.exists) return { type: 'deleted', message: toMessage(before) }
-	return { type: before.exists ? 'updated' : 'created', message: toMessage(after) }
+/** Returns null for the deletion of a message that was already absent. */
+function toMessageChange(before: DocumentSnapshot, after: DocumentSnapshot): MessageChange | null {
+	if (after.exists)
+		return { type: before.exists ? 'updated' : 'created', message: toMessage(after) }
+	return before.exists ? { type: 'deleted', message: toMessage(before) } : null
 }
 
 export function createMessagingTriggers(getContext: () => ServerContext): Record<string, unknown> {
@@ -20,8 +22,10 @@ export function createMessagingTriggers(getContext: () => ServerContext): Record
 				region: FUNCTIONS_REGION,
 				retry: true
 			},
-			({ data }) =>
-				data && handleMessageChange(getContext(), toMessageChange(data.before, data.after))
+			({ data }) => {
+				const change = data && toMessageChange(data.before, data.after)
+				return change && handleMessageChange(getContext(), change)
+			}
 		)
 	}
 }
