@@ -98,24 +98,33 @@ async function commitDecision(
 	return { user: { ...user, ...userChanges }, imagePaths, isRetry: false }
 }
 
+async function announceDecision(
+	context: RequestContext,
+	user: User,
+	{ credentialId, mail }: DecisionRequest
+): Promise<void> {
+	await Promise.all([
+		sendUserMail(context, user, mail),
+		sendPush(context, [user.id], {
+			kind: 'credentialDecision',
+			targetId: credentialId,
+			createdAt: context.getTime()
+		})
+	])
+}
+
 async function decideCredential(context: RequestContext, request: DecisionRequest): Promise<void> {
 	const { user, imagePaths, isRetry } = await context.firestore.runTransaction(transaction =>
 		commitDecision(context, transaction, request)
 	)
-	if (!isRetry) {
-		await Promise.all([
-			deleteUploads(context, imagePaths),
-			sendUserMail(context, user, request.mail),
-			sendPush(context, [user.id], {
-				kind: 'credentialDecision',
-				targetId: request.credentialId,
-				createdAt: context.getTime()
-			})
-		])
-	}
-	// A student has no recruiter rights. A retry repeats this step, which may have failed.
-	if (request.decision === 'approved' && user.role === 'student')
-		await closeRecruiterPostings(context, user.id)
+	const isApprovedStudent = request.decision === 'approved' && user.role === 'student'
+
+	await Promise.all([
+		// A student has no recruiter rights. A retry repeats this step, which may have failed.
+		isApprovedStudent && closeRecruiterPostings(context, user.id),
+		deleteUploads(context, imagePaths),
+		!isRetry && announceDecision(context, user, request)
+	])
 }
 
 export function approveCredential(

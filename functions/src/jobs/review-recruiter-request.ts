@@ -72,15 +72,18 @@ async function decideRequest(context: RequestContext, decision: Decision): Promi
 	const { userId, isRetry } = await context.firestore.runTransaction(transaction =>
 		commitDecision(context, transaction, decision)
 	)
-	// A retry repeats only the last step, so the announcement must not depend on it.
-	if (!isRetry) {
-		await notifyUser(context, userId, {
-			kind: 'recruiterDecision',
-			targetId: userId,
-			mail: decision.mail
-		})
+	// Neither step may depend on the other's success.
+	try {
+		if (!isRetry) {
+			await notifyUser(context, userId, {
+				kind: 'recruiterDecision',
+				targetId: userId,
+				mail: decision.mail
+			})
+		}
+	} finally {
+		if (decision.status === 'approved') await syncHospitalSpelling(context, userId)
 	}
-	if (decision.status === 'approved') await syncHospitalSpelling(context, userId)
 }
 
 export function approveRecruiterRequest(
