@@ -90,11 +90,11 @@ export async function startClient(account: TestAccount, existingDevice?: TestDev
 	const session = await openDeviceSession(device)
 	const messenger = await openMessenger(session, getActiveDeviceKey(account.keyPair, account))
 
-	async function viewConversation(conversationId: string) {
+	async function viewConversation(conversationId: string, signal = session.signal) {
 		const conversation = await waitUntil(() =>
 			messenger.conversations.findConversation(conversationId)
 		)
-		const timeline = openTimeline(messenger, conversation, session.signal)
+		const timeline = openTimeline(messenger, conversation, signal)
 		const listRows = () => timeline.store.getState().rows.filter(isMessageRow)
 		/** A message that is not decrypted is listed by its status. */
 		const listTexts = () => listRows().map(({ body }) => body.content?.text ?? body.status)

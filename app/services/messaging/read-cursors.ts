@@ -14,7 +14,7 @@ import { type StoredMap, openStoredMap } from './stored-state'
 
 interface ReadCursor {
 	position: SortPosition
-	/** False until the server has stored `position`. */
+	/** False while `position` has still to be written to the server. */
 	isSynced: boolean
 }
 
@@ -33,28 +33,31 @@ export async function openReadCursors(session: Session): Promise<ReadCursors> {
 		return store.getState()[conversationId]?.position
 	}
 
-	async function writeCursor(conversationId: string, position: SortPosition): Promise<void> {
-		const isSuperseded = (): boolean => findPosition(conversationId) !== position
-		if (isSuperseded()) return
-
-		await commitWrite(session, () =>
-			updateDoc(doc(firestore, getMemberPath(conversationId, userId)), {
-				lastReadAt: position.time,
-				lastReadMessageId: position.id
-			})
-		)
-		if (!isSuperseded()) store.setState({ [conversationId]: { position, isSynced: true } })
+	function markSynced(conversationId: string, position: SortPosition): void {
+		if (findPosition(conversationId) === position)
+			store.setState({ [conversationId]: { position, isSynced: true } })
 	}
 
-	/** After a refusal the cursor stays unsynced, and the next start writes it again. */
-	function syncCursor(conversationId: string, position: SortPosition): void {
-		retryWithBackoff(() => writeCursor(conversationId, position), session).catch(
-			() => undefined
-		)
+	/** Retries until `position` is stored or superseded, and rejects when the server refuses it. */
+	function syncCursor(conversationId: string, position: SortPosition): Promise<void> {
+		return retryWithBackoff(async () => {
+			if (findPosition(conversationId) !== position) return
+			await commitWrite(session, () =>
+				updateDoc(doc(firestore, getMemberPath(conversationId, userId)), {
+					lastReadAt: position.time,
+					lastReadMessageId: position.id
+				})
+			)
+			markSynced(conversationId, position)
+		}, session)
 	}
 
 	for (const [conversationId, cursor] of Object.entries(store.getState())) {
-		if (cursor?.isSynced === false) syncCursor(conversationId, cursor.position)
+		if (cursor?.isSynced !== false) continue
+		// A refusal at the start is final: the member has left.
+		syncCursor(conversationId, cursor.position).catch(() => {
+			if (!session.signal.aborted) markSynced(conversationId, cursor.position)
+		})
 	}
 
 	return {
@@ -75,7 +78,8 @@ export async function openReadCursors(session: Session): Promise<ReadCursors> {
 			const knownPosition = findPosition(conversationId)
 			if (knownPosition && !isAfter(position, knownPosition)) return
 			store.setState({ [conversationId]: { position, isSynced: false } })
-			syncCursor(conversationId, position)
+			// After a refusal the cursor stays unsynced, and the next start writes it again.
+			syncCursor(conversationId, position).catch(() => undefined)
 		}
 	}
 }

@@ -59,6 +59,7 @@ export function watchReadState(
 	retryWithBackoff(() => readCursors.getCursor(conversationId), {
 		connection: session.connection,
 		signal,
+		// Marking the timeline as read waits for this cursor.
 		shouldRetry: () => true
 	}).then(
 		initialCursor => store.setState({ initialCursor }),

@@ -72,9 +72,10 @@ export function openTimeline(
 		refreshState()
 	}
 
-	/** The unread marker needs the cursor's earlier position, so the cursor waits until that is known. */
+	/** The unread marker needs the cursor's earlier position, so an open timeline waits until that is known. */
 	function advanceReadCursor(): void {
-		if (readPosition && readState.getState().initialCursor)
+		if (!readPosition || session.signal.aborted) return
+		if (readState.getState().initialCursor || signal.aborted)
 			messenger.readCursors.advanceCursor(conversationId, readPosition)
 	}
 
@@ -106,6 +107,7 @@ export function openTimeline(
 	]
 	signal.addEventListener('abort', () => {
 		subscriptions.forEach(unsubscribe => unsubscribe())
+		advanceReadCursor()
 		// The countdown outlives the timeline, and must not keep its plaintext in memory.
 		decryptMessages([])
 		store.setState({ rows: [] })

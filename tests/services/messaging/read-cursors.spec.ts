@@ -1,6 +1,7 @@
 import { ApiError } from '@core/api/api-error'
 import { getMemberPath } from '@core/messaging/conversation'
 
+import { registerCleanup } from '@tests/support/cleanup'
 import { startPair } from '@tests/support/messaging'
 import { waitUntil } from '@tests/support/wait-until'
 
@@ -14,8 +15,8 @@ beforeEach(async () => {
 	await waitUntil(() => recipient.getUnreadCount(conversationId) === 1)
 })
 
-async function viewMessage() {
-	const timeline = await recipient.viewConversation(conversationId)
+async function viewMessage(signal) {
+	const timeline = await recipient.viewConversation(conversationId, signal)
 	await timeline.waitForTexts(['hello'])
 	return timeline
 }
@@ -24,7 +25,7 @@ async function readStoredMessageId() {
 	return (await memberReference.get()).get('lastReadMessageId')
 }
 
-it('stores a cursor after the request that writes it goes silent', async () => {
+it('stores a cursor after the request that writes it stalls', async () => {
 	const timeline = await viewMessage()
 	recipient.device.network.firestore.stallNextRequest(/lastReadMessageId/)
 
@@ -47,24 +48,34 @@ it('stores a refused cursor at the next start', async () => {
 })
 
 describe('a timeline that is read before its cursor has loaded', () => {
-	let timeline
+	let controller, getCursor, timeline
 
 	beforeEach(async () => {
-		const { readCursors } = recipient.messenger
-		const getCursor = jest.spyOn(readCursors, 'getCursor')
+		controller = new AbortController()
+		registerCleanup(() => controller.abort())
+		getCursor = jest.spyOn(recipient.messenger.readCursors, 'getCursor')
 		getCursor.mockRejectedValue(new ApiError('unavailable', 'The read timed out'))
-		timeline = await viewMessage()
+		timeline = await viewMessage(controller.signal)
 		timeline.markRead()
-		getCursor.mockRestore()
 	})
 
-	it('shows the unread marker', async () => {
+	it('shows the unread marker after the cursor loads', async () => {
+		getCursor.mockRestore()
+
 		await waitUntil(() =>
 			expect(timeline.store.getState().rows.map(({ type }) => type)).toContain('unread')
 		)
 	})
 
-	it('stores the cursor', async () => {
+	it('stores the new cursor when it closes', async () => {
+		controller.abort()
+
+		expect(await waitUntil(readStoredMessageId)).toBe(messageId)
+	})
+
+	it('stores the new cursor after the old one loads', async () => {
+		getCursor.mockRestore()
+
 		expect(await waitUntil(readStoredMessageId)).toBe(messageId)
 	})
 })

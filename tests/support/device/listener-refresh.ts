@@ -34,7 +34,10 @@ async function refreshListeners(collectionPath: string) {
 export function scheduleListenerRefresh(requestBody: string) {
 	for (const collectionPath of listQueriedCollectionPaths(requestBody)) {
 		clearTimeout(timersByCollectionPath.get(collectionPath))
-		const timer = setTimeout(() => refreshListeners(collectionPath), REFRESH_DELAY_MS)
+		const timer = setTimeout(
+			() => Promise.allSettled([refreshListeners(collectionPath)]),
+			REFRESH_DELAY_MS
+		)
 		timersByCollectionPath.set(collectionPath, timer)
 		registerCleanup(() => clearTimeout(timer))
 	}
