@@ -19,7 +19,12 @@ const IMPORT_ZONES = [
 	{ target: 'app', from: ['functions', 'admin'] },
 	{ target: 'app/libs', from: [...VIEW_PATHS, 'app/services'] },
 	{ target: 'app/services', from: VIEW_PATHS },
-	{ target: ['app/hooks', 'app/components/ui'], from: 'app/components/screens' }
+	{ target: ['app/hooks', 'app/components/ui'], from: 'app/components/screens' },
+	// A conversation never shows an ad.
+	{
+		target: ['app/components/messaging', 'app/components/screens/conversation'],
+		from: ['app/components/ads', 'app/hooks/ads']
+	}
 ]
 
 const LUCIDE_BARREL = {
