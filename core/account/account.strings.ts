@@ -26,6 +26,7 @@ export const accountStrings = defineStrings({
 			code: 'Six-digit code',
 			expiresIn: 'The code expires in {{time}}.',
 			expired: 'The code has expired.',
+			incompleteCode: 'Enter all six digits.',
 			changeEmail: 'Change e-mail',
 			resendIn: 'Resend in {{time}}',
 			resend: 'Resend code'
@@ -83,6 +84,7 @@ export const accountStrings = defineStrings({
 			code: '인증번호 6자리',
 			expiresIn: '남은 시간 {{time}}',
 			expired: '인증번호가 만료됐어요.',
+			incompleteCode: '인증번호 6자리를 모두 입력해 주세요.',
 			changeEmail: '이메일 변경',
 			resendIn: '{{time}} 후 재전송',
 			resend: '인증번호 다시 받기'

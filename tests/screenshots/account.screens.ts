@@ -31,6 +31,8 @@ test('sign-in and registration', async ({ page, t, capture, states }) => {
 	const codeInput = page.getByLabel(t('account:signIn.code'))
 	await codeInput.fill('4829')
 	await capture('code')
+	await pressButton(page, t('common:continue'))
+	await capture('code-incomplete')
 	const code = await getLatestSignInCode(email)
 	await codeInput.fill(code === '482913' ? '482914' : '482913')
 	await expect(page.getByRole('alert')).toBeVisible()

@@ -31,13 +31,26 @@ import {
 	toggleCheckbox,
 	waitForText
 } from './support/controls'
+import { stallRequests } from './support/requests'
 import { signInOnNewDevice } from './support/sign-in'
 import { expect, test } from './support/test'
 
 const { surgeon, internist, pediatrician, radiologist, student, resident } = SEED_ACCOUNTS
 
+test('list without profiles', async ({ page, capture }) => {
+	await stallRequests(page, /profiles/)
+	await signInAs(page, surgeon)
+	await waitForText(page, 'Surgery night duty')
+	await capture('list-names-loading')
+})
+
 test('list and direct conversation', async ({ page, t, capture, states }) => {
-	await states.captureAll('list', () => signInAs(page, surgeon), /conversations/)
+	await states.captureLoadingAndError('list', () => signInAs(page, surgeon), /conversations/)
+	await states.retryLoading()
+	await waitForText(page, internist.name)
+	await expect(page.getByText(t('messaging:message.decrypting'))).toHaveCount(0)
+	await states.captureContent('list')
+	await states.captureOffline('list')
 	await states.captureAll('direct', () => pressRow(page, internist.name), /messages/)
 
 	await getText(page, 'Repeat the lactate').click(LONG_PRESS)

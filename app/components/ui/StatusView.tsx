@@ -39,9 +39,10 @@ export function StatusView({
 			<Gradient className='bottom-auto h-96' />
 			<ScrollView
 				keyboardShouldPersistTaps='handled'
-				contentContainerClassName='grow gap-6 px-5 pb-3 pt-10'
+				contentContainerClassName='grow gap-6 px-5 py-3'
 			>
 				<View className={cn('grow gap-3', !children && 'justify-center pb-16')}>
+					{children && <View className='max-h-14 grow' />}
 					<View className='mb-4 items-center gap-2'>
 						<IconTile icon={icon} tone={tone} size='xl' className='mb-3' />
 						<StateText title={title} titleVariant='display' message={message} />

@@ -10,7 +10,7 @@ import type { Conversation } from '@core/messaging/conversation'
 
 import { ConversationAvatar } from '@/components/messaging/ConversationAvatar'
 import { WhisperTimerBadge } from '@/components/messaging/WhisperTimerBadge'
-import { CountBadge, Icon, Text, Touchable, cn } from '@/components/ui'
+import { CountBadge, Icon, Skeleton, SkeletonGroup, Text, Touchable, cn } from '@/components/ui'
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle'
 import { useMessenger } from '@/hooks/messaging/useMessenger'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -58,9 +58,15 @@ export const ConversationRow = memo(function ConversationRow({
 			<ConversationAvatar conversation={conversation} />
 			<View className='flex-1 gap-0.5'>
 				<View className='flex-row items-center gap-1.5'>
-					<Text variant='headline' numberOfLines={1} className='shrink'>
-						{title}
-					</Text>
+					{title === '' ? (
+						<SkeletonGroup className='py-1'>
+							<Skeleton className='h-3.5 w-28' />
+						</SkeletonGroup>
+					) : (
+						<Text variant='headline' numberOfLines={1} className='shrink'>
+							{title}
+						</Text>
+					)}
 					{whisperTtlSec !== null && <WhisperTimerBadge whisperTtlSec={whisperTtlSec} />}
 					{pinnedConversationIds.includes(id) && (
 						<Icon

@@ -32,6 +32,7 @@ export function CodeForm({
 	const { formatCountdown } = useFormat()
 	const services = useAppServices()
 	const [code, setCode] = useState('')
+	const [isIncomplete, setIsIncomplete] = useState(false)
 	const [requestId] = useState(createId)
 	const expirySeconds = useCountdown(sentAt + LIMITS.signInCodeLifetimeMs)
 	const resendSeconds = useCountdown(sentAt + RESEND_DELAY_MS)
@@ -41,13 +42,20 @@ export function CodeForm({
 			signInWithCode(services, { email, code: enteredCode, requestId })
 	})
 	const { fieldError, retryMessage } = useSignInError(verification.error)
+	const errorMessage = isIncomplete ? t('signIn.incompleteCode') : fieldError
 	const isVerifying = verification.isPending || verification.isSuccess
 
 	function handleCodeChange(nextCode: string): void {
 		if (isVerifying || nextCode === code) return
 		setCode(nextCode)
+		setIsIncomplete(false)
 		if (nextCode.length === LIMITS.signInCodeLength) verification.mutate(nextCode)
 		else verification.reset()
+	}
+
+	function submitCode(): void {
+		if (code.length === LIMITS.signInCodeLength) verification.mutate(code)
+		else setIsIncomplete(true)
 	}
 
 	return (
@@ -74,17 +82,17 @@ export function CodeForm({
 				<CodeInput
 					label={t('signIn.code')}
 					value={code}
-					isInvalid={!!fieldError}
+					isInvalid={!!errorMessage}
 					onChange={handleCodeChange}
 				/>
-				<FieldError message={fieldError} />
+				<FieldError message={errorMessage} />
 			</View>
 			{retryMessage && <Notice tone='warning' message={retryMessage} />}
 			<Button
 				label={retryMessage ? t('common:retry') : t('common:continue')}
 				isLoading={isVerifying}
-				disabled={code.length < LIMITS.signInCodeLength || !!fieldError}
-				onPress={() => verification.mutate(code)}
+				disabled={!!fieldError}
+				onPress={submitCode}
 			/>
 			<View className='-mt-2 flex-row flex-wrap items-center justify-between'>
 				<TextButton label={t('signIn.changeEmail')} onPress={onChangeEmail} />
