@@ -1,6 +1,7 @@
 // Control characters other than tab and line feed, lone surrogates, zero-width spaces, the
 // byte order mark, and the bidirectional overrides that can disguise a name.
 const INVISIBLE_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Cs}\u200B\u202A-\u202E\u2066-\u2069\uFEFF]/gu
+const SURROGATE_PAIRS = /[\u{10000}-\u{10FFFF}]/gu
 
 export function normalizeText(text: string): string {
 	return text.replace(/\r\n?/g, '\n').replace(INVISIBLE_CHARACTERS, '').normalize('NFC').trim()
@@ -12,7 +13,7 @@ export function normalizeLine(text: string): string {
 
 /** Counts code points after NFC, so a Hangul syllable is one character however it was typed. */
 export function countCharacters(text: string): number {
-	return Array.from(text.normalize('NFC')).length
+	return text.normalize('NFC').replace(SURROGATE_PAIRS, '_').length
 }
 
 export function truncateText(text: string, maxLength: number): string {

@@ -25,8 +25,9 @@ beforeAll(async () => {
 	initialDocuments = await readAllDocuments(caller.context.firestore)
 })
 
+const callables = createFunctions(() => caller.context)
+
 function callSignIn(name, data) {
-	const callables = createFunctions(() => caller.context)
 	return callables[name]
 		.run({ data, rawRequest: {} })
 		.catch(error => Promise.reject(error.details))
