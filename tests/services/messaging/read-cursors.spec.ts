@@ -1,9 +1,10 @@
 import { ApiError } from '@core/api/api-error'
+import { REQUEST_TIMEOUT_MS } from '@core/async/timers'
 import { getMemberPath } from '@core/messaging/conversation'
 
 import { registerCleanup } from '@tests/support/cleanup'
 import { startPair } from '@tests/support/messaging'
-import { waitUntil } from '@tests/support/wait-until'
+import { WAIT_TIMEOUT_MS, waitUntil } from '@tests/support/wait-until'
 
 let recipient, conversationId, messageId, memberReference
 
@@ -31,7 +32,9 @@ it('stores a cursor after the request that writes it stalls', async () => {
 
 	timeline.markRead()
 
-	expect(await waitUntil(readStoredMessageId)).toBe(messageId)
+	expect(await waitUntil(readStoredMessageId, REQUEST_TIMEOUT_MS + WAIT_TIMEOUT_MS)).toBe(
+		messageId
+	)
 })
 
 it('stores a refused cursor at the next start', async () => {
