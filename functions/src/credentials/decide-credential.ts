@@ -11,8 +11,8 @@ import { readProfileDetails, writeProfile } from '../directory/profile-store'
 import { closeRecruiterPostings } from '../jobs/close-recruiter-postings'
 import { deleteUploads } from '../media/upload-removal'
 import { appendAuditEntry } from '../moderation/audit-log'
-import { sendPush } from '../notifications/send-push'
-import { type LocalizedMail, sendUserMail } from '../notifications/send-user-mail'
+import { sendPushAndMail } from '../notifications/send-push-and-mail'
+import type { LocalizedMail } from '../notifications/send-user-mail'
 import type { RequestContext } from '../platform/context'
 import { getRecord } from '../platform/documents'
 import { APPROVAL_MAIL, composeRejectionMail } from './decision-mail'
@@ -98,21 +98,6 @@ async function commitDecision(
 	return { user: { ...user, ...userChanges }, imagePaths, isRetry: false }
 }
 
-async function announceDecision(
-	context: RequestContext,
-	user: User,
-	{ credentialId, mail }: DecisionRequest
-): Promise<void> {
-	await Promise.all([
-		sendUserMail(context, user, mail),
-		sendPush(context, [user.id], {
-			kind: 'credentialDecision',
-			targetId: credentialId,
-			createdAt: context.getTime()
-		})
-	])
-}
-
 async function decideCredential(context: RequestContext, request: DecisionRequest): Promise<void> {
 	const { user, imagePaths, isRetry } = await context.firestore.runTransaction(transaction =>
 		commitDecision(context, transaction, request)
@@ -123,7 +108,12 @@ async function decideCredential(context: RequestContext, request: DecisionReques
 		// A student has no recruiter rights. A retry repeats this step, which may have failed.
 		isApprovedStudent && closeRecruiterPostings(context, user.id),
 		deleteUploads(context, imagePaths),
-		!isRetry && announceDecision(context, user, request)
+		!isRetry &&
+			sendPushAndMail(context, user, {
+				kind: 'credentialDecision',
+				targetId: request.credentialId,
+				mail: request.mail
+			})
 	])
 }
 

@@ -1,8 +1,6 @@
 import type { User } from '@core/account/user'
-import type { PushPayload } from '@core/notifications/notification'
 
-import { sendPush } from '../notifications/send-push'
-import { type LocalizedMail, sendUserMail } from '../notifications/send-user-mail'
+import { type PushAndMail, sendPushAndMail } from '../notifications/send-push-and-mail'
 import type { ServerContext } from '../platform/context'
 import { findRecord } from '../platform/documents'
 
@@ -10,13 +8,10 @@ import { findRecord } from '../platform/documents'
 export async function notifyUser(
 	context: ServerContext,
 	userId: string,
-	{ mail, ...push }: Omit<PushPayload, 'createdAt'> & { mail: LocalizedMail }
+	notification: PushAndMail
 ): Promise<void> {
 	const user = await findRecord<User>(context.firestore.doc(`users/${userId}`))
 	if (!user || user.accountStatus === 'deleting') return
 
-	await Promise.all([
-		sendPush(context, [userId], { ...push, createdAt: context.getTime() }),
-		sendUserMail(context, user, mail)
-	])
+	await sendPushAndMail(context, user, notification)
 }
