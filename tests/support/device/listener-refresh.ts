@@ -1,6 +1,7 @@
 import { getLoopbackUrl } from '@dev/ports'
 
 import { registerCleanup } from '../cleanup'
+import { parseChannelMessages } from './channel-messages'
 
 /** Longer than most tests, which then pay nothing, and shorter than every wait's timeout. */
 const REFRESH_DELAY_MS = 8000
@@ -10,9 +11,8 @@ const sendRequest = globalThis.fetch
 const timersByCollectionPath = new Map<string, NodeJS.Timeout>()
 
 function listQueriedCollectionPaths(requestBody: string) {
-	return [...new URLSearchParams(requestBody)]
-		.filter(([name]) => /^req\d+___data__$/.test(name))
-		.flatMap(([, message]) => JSON.parse(message).addTarget?.query ?? [])
+	return parseChannelMessages(requestBody)
+		.flatMap(({ addTarget }) => addTarget?.query ?? [])
 		.map(({ parent, structuredQuery }) => `${parent}/${structuredQuery.from[0].collectionId}`)
 }
 
